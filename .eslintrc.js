@@ -14,10 +14,10 @@ const REACT_LIBRARIES = ['react', 'react-native', 'react-i18next', '@react-navig
 
 /** The sibling directories that each directory of `src/` may import. */
 const ALLOWED_IMPORTS = {
-  navigation: ['screens', 'components', 'hooks', 'theme', 'i18n', 'utils'],
+  navigation: ['screens', 'components', 'hooks', 'modules', 'theme', 'i18n', 'utils'],
   screens: ['components', 'hooks', 'modules', 'services', 'theme', 'i18n', 'utils'],
   components: ['hooks', 'modules', 'services', 'theme', 'i18n', 'utils'],
-  hooks: ['store', 'modules', 'services', 'i18n', 'utils'],
+  hooks: ['store', 'modules', 'services', 'theme', 'i18n', 'utils'],
   store: ['modules', 'services', 'utils'],
   modules: ['services', 'utils'],
   api: ['services', 'utils'],

@@ -1,5 +1,6 @@
 import type { AppLifecycle } from './AppLifecycle';
 import type { Archiver } from './Archiver';
+import type { BackButton } from './BackButton';
 import type { Clipboard } from './Clipboard';
 import type { Connectivity } from './Connectivity';
 import type { DeviceBridge } from './DeviceBridge';
@@ -15,6 +16,7 @@ import type { SystemInfo } from './SystemInfo';
 export interface Services {
   appLifecycle: AppLifecycle;
   archiver: Archiver;
+  backButton: BackButton;
   clipboard: Clipboard;
   connectivity: Connectivity;
   deviceBridge: DeviceBridge;

@@ -1,0 +1,39 @@
+import { useState } from 'react';
+import { Image, View } from 'react-native';
+import { useAppIconUri } from '../../hooks/apps/useAppIconUri';
+import { useColors } from '../../theme';
+import { IconTile } from '../ui/IconTile';
+
+const DEFAULT_SIZE = 44;
+
+interface IconImageProps {
+  /** Undefined shows a blank tile while loading; null shows the generic app icon. */
+  uri: string | null | undefined;
+  size?: number;
+}
+
+export function IconImage({ uri, size = DEFAULT_SIZE }: IconImageProps) {
+  const { track } = useColors();
+  const [failedUri, setFailedUri] = useState<string>();
+  const shape = { width: size, height: size, borderRadius: size * 0.3 };
+  if (uri === undefined) {
+    return <View style={[shape, { backgroundColor: track }]} />;
+  }
+  if (uri === null || uri === failedUri) {
+    return <IconTile icon="android" tone="subtle" size={size} />;
+  }
+  return (
+    <Image
+      aria-hidden
+      source={{ uri }}
+      fadeDuration={0}
+      onError={() => setFailedUri(uri)}
+      style={shape}
+    />
+  );
+}
+
+/** The icon of an installed app, loaded on first display. */
+export function AppIcon({ packageName, size }: { packageName: string; size?: number }) {
+  return <IconImage uri={useAppIconUri(packageName)} size={size} />;
+}

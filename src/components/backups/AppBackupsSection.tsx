@@ -1,0 +1,3 @@
+export function AppBackupsSection(_props: { packageName: string }) {
+  return null;
+}

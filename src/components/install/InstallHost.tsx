@@ -1,0 +1,3 @@
+export function InstallHost() {
+  return null;
+}

@@ -1,0 +1,42 @@
+import { View } from 'react-native';
+import { createStyleHook, layout, radius } from '../../theme';
+import { Icon, type IconName } from './Icon';
+import { Touchable } from './Touchable';
+
+interface IconButtonProps {
+  icon: IconName;
+  label: string;
+  onPress(): void;
+  /** Without the round outlined surface, for use inside a row or a field. */
+  isPlain?: boolean;
+}
+
+export function IconButton({ icon, label, onPress, isPlain = false }: IconButtonProps) {
+  const styles = useStyles();
+  return (
+    <Touchable aria-label={label} onPress={onPress} style={styles.target}>
+      <View style={!isPlain && styles.surface}>
+        <Icon name={icon} tone={isPlain ? 'subtle' : 'strong'} />
+      </View>
+    </Touchable>
+  );
+}
+
+const useStyles = createStyleHook(colors => ({
+  target: {
+    width: layout.minTouchTarget,
+    height: layout.minTouchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  surface: {
+    width: 44,
+    height: 44,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.round,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    backgroundColor: colors.card,
+  },
+}));

@@ -1,0 +1,32 @@
+import { StyleSheet } from 'react-native';
+import type { Tone } from '../../theme';
+import { Card, type CardProps } from './Card';
+import { Icon, type IconName } from './Icon';
+import { Row } from './Stack';
+import { Text } from './Text';
+
+interface MetricTileProps extends Omit<CardProps, 'style'> {
+  icon: IconName;
+  tone: Tone;
+  caption: string;
+}
+
+/** A half-width card for `EqualColumns`: an icon and caption above its children. */
+export function MetricTile({ icon, tone, caption, children, ...props }: MetricTileProps) {
+  return (
+    <Card {...props} style={styles.tile}>
+      <Row>
+        <Icon name={icon} size={18} tone={tone} />
+        <Text variant="caption" style={styles.caption}>
+          {caption}
+        </Text>
+      </Row>
+      {children}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { flexGrow: 1, gap: 6 },
+  caption: { flexShrink: 1 },
+});

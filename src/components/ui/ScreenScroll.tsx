@@ -1,0 +1,72 @@
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { type Ref, useState } from 'react';
+import { RefreshControl, ScrollView, type ScrollViewProps, StyleSheet, View } from 'react-native';
+import { useKeyboardHeight } from '../../hooks/ui/useKeyboardHeight';
+import { useLayout } from '../../hooks/ui/useLayout';
+import { spacing, useColors } from '../../theme';
+
+interface RefreshProps {
+  /** Enables pull to refresh; the indicator shows until the promise settles. */
+  onRefresh?(): Promise<unknown>;
+}
+
+/** Padding that clears the gutters, the bars and the keyboard, and the refresh control. */
+function useScrollProps(onRefresh: RefreshProps['onRefresh']) {
+  const colors = useColors();
+  const { sidePadding, bottomPadding } = useLayout();
+  const keyboardHeight = useKeyboardHeight();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+
+  function startRefresh() {
+    setIsRefreshing(true);
+    void onRefresh?.().finally(() => setIsRefreshing(false));
+  }
+
+  return {
+    keyboardShouldPersistTaps: 'handled' as const,
+    contentContainerStyle: {
+      paddingHorizontal: sidePadding,
+      paddingBottom: bottomPadding + keyboardHeight,
+    },
+    refreshControl: onRefresh && (
+      <RefreshControl
+        refreshing={isRefreshing}
+        onRefresh={startRefresh}
+        colors={[colors.brand]}
+        progressBackgroundColor={colors.card}
+      />
+    ),
+  };
+}
+
+type ScreenScrollViewProps = ScrollViewProps & RefreshProps & { ref?: Ref<ScrollView> };
+
+export function ScreenScrollView({ onRefresh, ...props }: ScreenScrollViewProps) {
+  const scrollProps = useScrollProps(onRefresh);
+  const contentStyle = [scrollProps.contentContainerStyle, styles.content];
+  return <ScrollView {...scrollProps} {...props} contentContainerStyle={contentStyle} />;
+}
+
+type ScreenListProps<Item> = Omit<FlashListProps<Item>, 'onRefresh'> &
+  RefreshProps & { ref?: Ref<FlashListRef<Item>> };
+
+export function ScreenList<Item>({ onRefresh, ...props }: ScreenListProps<Item>) {
+  return (
+    <FlashList
+      {...useScrollProps(onRefresh)}
+      ItemSeparatorComponent={RowSeparator}
+      // Following a row would scroll away from the top whenever the sort order or filter changes.
+      maintainVisibleContentPosition={{ disabled: true }}
+      {...props}
+    />
+  );
+}
+
+function RowSeparator() {
+  return <View style={styles.separator} />;
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, gap: spacing.md },
+  separator: { height: spacing.sm },
+});

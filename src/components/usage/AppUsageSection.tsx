@@ -1,0 +1,3 @@
+export function AppUsageSection(_props: { packageName: string }) {
+  return null;
+}

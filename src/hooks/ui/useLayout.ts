@@ -1,0 +1,29 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useContext } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { layout, spacing } from '../../theme';
+
+const NARROW_WIDTH = 360;
+/** Below this width, counted in units of the user's font scale, side-by-side text is stacked. */
+const MIN_SIDE_BY_SIDE_WIDTH = 280;
+
+export function useLayout() {
+  const { width, fontScale } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const isTabScreen = useContext(BottomTabBarHeightContext) !== undefined;
+
+  const gutter = width < NARROW_WIDTH ? spacing.lg : spacing.xl;
+  const centeringMargin = (width - layout.maxContentWidth) / 2;
+  const floatingBarBottom = insets.bottom + spacing.md;
+  const floatingBarTop = floatingBarBottom + layout.floatingBarHeight;
+  return {
+    /** The horizontal padding that centres content and keeps it inside the safe area. */
+    sidePadding: Math.max(gutter + Math.max(insets.left, insets.right), centeringMargin),
+    /** The padding that ends scrolling content clear of the tab bar or the navigation bar. */
+    bottomPadding: (isTabScreen ? floatingBarTop : insets.bottom) + spacing.xl,
+    floatingBarBottom,
+    floatingBarTop,
+    isStacked: width / fontScale < MIN_SIDE_BY_SIDE_WIDTH,
+  };
+}

@@ -1,0 +1,17 @@
+import { useQuery } from '@tanstack/react-query';
+import { useServices } from '../../services/ServicesContext';
+import { useOpenSystemPage } from '../ui/useOpenSystemPage';
+
+/** `isGranted` is undefined until the first answer, and is read again on every resume. */
+export function useUsageAccess() {
+  const { deviceBridge } = useServices();
+  const openSystemPage = useOpenSystemPage();
+  const { data, isError } = useQuery({
+    queryKey: ['usageAccess'],
+    queryFn: () => deviceBridge.hasUsageAccess(),
+  });
+  return {
+    isGranted: isError ? false : data,
+    requestAccess: () => openSystemPage(bridge => bridge.openUsageSettings()),
+  };
+}

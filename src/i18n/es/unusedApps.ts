@@ -1,0 +1,3 @@
+import type { unusedApps as english } from '../en/unusedApps';
+
+export const unusedApps: typeof english = {};

@@ -1,0 +1,3 @@
+export function DataUsageScreen() {
+  return null;
+}

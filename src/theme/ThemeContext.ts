@@ -1,0 +1,8 @@
+import { createContext, useContext } from 'react';
+import { type Colors, LIGHT_COLORS } from './colors';
+
+export const ThemeContext = createContext<Colors>(LIGHT_COLORS);
+
+export function useColors(): Colors {
+  return useContext(ThemeContext);
+}

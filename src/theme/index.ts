@@ -1,0 +1,4 @@
+export * from './colors';
+export * from './createStyleHook';
+export * from './ThemeContext';
+export * from './tokens';

@@ -1,0 +1,17 @@
+import { APP_STATES } from './appStates';
+import { DEVICE_STATES } from './deviceStates';
+import { TRANSFER_STATES } from './transferStates';
+import { UPDATE_STATES } from './updateStates';
+import { USAGE_STATES } from './usageStates';
+
+/**
+ * Every screen and state, as `{ name, scenario, open(preview) }`. The screenshots and the
+ * accessibility check both walk this list.
+ */
+export const STATES = [
+  ...APP_STATES,
+  ...UPDATE_STATES,
+  ...TRANSFER_STATES,
+  ...USAGE_STATES,
+  ...DEVICE_STATES,
+];
