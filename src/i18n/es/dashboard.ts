@@ -1,3 +1,5 @@
 import type { dashboard as english } from '../en/dashboard';
 
-export const dashboard: typeof english = {};
+export const dashboard: typeof english = {
+  title: 'Panel',
+};

@@ -1,3 +1,23 @@
+import { useTranslation } from 'react-i18next';
+import { InsightCards } from '../../components/dashboard/InsightCards';
+import { Screen } from '../../components/ui/Screen';
+import { TabHeader } from '../../components/ui/ScreenHeader';
+import { ScreenScrollView } from '../../components/ui/ScreenScroll';
+import { UsageCards } from '../../components/usage/UsageCards';
+import { useRefetchActiveQueries } from '../../hooks/device/useRefetchActiveQueries';
+import { useLocale } from '../../i18n/LocaleContext';
+
 export function DashboardScreen() {
-  return null;
+  const { t } = useTranslation();
+  const { formatDate } = useLocale();
+  const refetchActiveQueries = useRefetchActiveQueries();
+  const today = formatDate(Date.now(), { weekday: 'long', day: 'numeric', month: 'long' });
+  return (
+    <Screen header={<TabHeader title={t('dashboard.title')} subtitle={today} />}>
+      <ScreenScrollView testID="dashboard" onRefresh={refetchActiveQueries}>
+        <UsageCards />
+        <InsightCards />
+      </ScreenScrollView>
+    </Screen>
+  );
 }
