@@ -1,3 +1,95 @@
 import type { usage as english } from '../en/usage';
 
-export const usage: typeof english = {};
+export const usage: typeof english = {
+  timeRange: '{{start}} – {{end}}',
+  lastDays_one: '{{value}} en {{count}} día',
+  lastDays_other: '{{value}} en {{count}} días',
+  access: {
+    title: 'Concede el acceso de uso',
+    message:
+      'Android necesita tu permiso para que Kitscope vea cómo usas tus apps. Todo se queda en este teléfono.',
+    openSettings: 'Abrir ajustes',
+    help: '¿El interruptor está bloqueado?',
+    restricted: {
+      title: 'Permitir ajustes restringidos',
+      message:
+        'Android puede bloquear este interruptor en las apps que no se instalaron desde una tienda.',
+      trySwitch: 'Toca una vez el interruptor de acceso de uso de Kitscope, aunque esté en gris.',
+      allow: 'Abre la información de la app, toca ⋮ y elige «Permitir ajustes restringidos».',
+      turnOn: 'Vuelve al acceso de uso y activa el interruptor.',
+      openAppInfo: 'Abrir información de la app',
+    },
+  },
+  screenTime: {
+    title: 'Tiempo de uso',
+    today: 'Tiempo de uso hoy',
+    total: 'Total',
+    byHour: 'Por hora',
+    hourlySummary: 'Tiempo de uso por hora. {{hours}}',
+    noHours: 'Sin tiempo de uso',
+    day: 'Día',
+    previousDay: 'Día anterior',
+    nextDay: 'Día siguiente',
+    mostUsed: 'Más usadas',
+    notInstalled: 'No instalada',
+    noRecord: 'Sin registro',
+    partial: 'Ese día, los registros de Android empiezan a esta hora: {{time}}.',
+    expired: {
+      title: 'Android ya no conserva este día',
+      message: 'Este teléfono solo guarda los días más recientes. Elige uno posterior.',
+    },
+    empty: {
+      title: 'Sin tiempo de uso',
+      message: 'Las apps aparecen aquí cuando han estado en pantalla al menos un segundo.',
+    },
+    failed: 'No se pudo leer el tiempo de uso',
+  },
+  sessions: {
+    title: 'Sesiones',
+    count_one: '{{count, number}} sesión',
+    count_other: '{{count, number}} sesiones',
+    appDetails: 'Detalles de la app',
+    empty: {
+      title: 'Sin sesiones',
+      message: 'Esta app no estuvo en pantalla ese día. Elige otro día en el gráfico.',
+    },
+  },
+  data: {
+    title: 'Uso de datos',
+    caption: 'Datos',
+    today: 'Datos de hoy',
+    period: 'Periodo',
+    dayCount_one: '{{count}} día',
+    dayCount_other: '{{count}} días',
+    network: 'Red',
+    mobile: 'Móvil',
+    wifi: 'Wi-Fi',
+    total: { mobile: 'Datos móviles usados', wifi: 'Datos usados por Wi-Fi' },
+    received: 'Recibido: {{size}}',
+    sent: 'Enviado: {{size}}',
+    byApp: 'Por app',
+    countedTogether: 'Android cuenta estas apps juntas',
+    includesOtherApps: 'Incluye las apps que Android cuenta junto con esta',
+    owner: {
+      system: 'Sistema Android',
+      hotspot: 'Conexión compartida',
+      removed: 'Apps desinstaladas',
+      otherProfiles: 'Otros usuarios y perfiles',
+      remainder: 'Otro tráfico',
+    },
+    remainderDetail: 'Android no lo asigna a ninguna app',
+    overcounted:
+      'Las apps suman más que el total. Una VPN puede hacer que el tráfico se cuente dos veces.',
+    empty: {
+      title: 'No se usaron datos',
+      message: 'No se recibió ni se envió nada por esta red. Prueba con un periodo más largo.',
+    },
+    noMobile: {
+      title: 'Sin datos móviles',
+      message: 'Android no registra datos móviles, como ocurre en un teléfono sin SIM.',
+      showWifi: 'Ver Wi-Fi',
+    },
+    failed: 'No se pudo leer el uso de datos',
+  },
+  failedMessage: 'Android no respondió. Vuelve a intentarlo en un momento.',
+};
