@@ -60,7 +60,7 @@ function findExcludedSources() {
 
 /** A module that is reachable only through `import()` cannot be evaluated before that call. */
 async function findEagerImports() {
-  const config = await Metro.loadConfig({ cwd: PROJECT_ROOT }, { reporter: { update() {} } });
+  const config = { ...(await Metro.loadConfig({ cwd: PROJECT_ROOT })), reporter: { update() {} } };
   const graph = await Metro.buildGraph(config, {
     entries: [entryPath],
     platform: 'android',
