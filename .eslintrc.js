@@ -96,6 +96,7 @@ module.exports = {
     { files: ['test/**'], env: { jest: true, node: true } },
     { files: ['bench/**', 'scripts/**'], env: { node: true } },
     { files: ['dev/web/**', 'test/e2e/**'], env: { browser: true } },
+    { files: ['*.mjs'], parserOptions: { ecmaVersion: 'latest' } },
     { files: ['*.mts'], parser: '@typescript-eslint/parser' },
   ],
 };
