@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { HardwareCards } from '../../components/dashboard/HardwareCards';
 import { InsightCards } from '../../components/dashboard/InsightCards';
 import { Screen } from '../../components/ui/Screen';
 import { TabHeader } from '../../components/ui/ScreenHeader';
@@ -16,6 +17,7 @@ export function DashboardScreen() {
     <Screen header={<TabHeader title={t('dashboard.title')} subtitle={today} />}>
       <ScreenScrollView testID="dashboard" onRefresh={refetchActiveQueries}>
         <UsageCards />
+        <HardwareCards />
         <InsightCards />
       </ScreenScrollView>
     </Screen>

@@ -1,0 +1,59 @@
+import { useNavigation } from '@react-navigation/native';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import type { DeviceSection } from '../../modules/device/deviceSections';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { Icon, type IconName } from '../ui/Icon';
+import { IconTile } from '../ui/IconTile';
+import { Skeleton, SkeletonBlock } from '../ui/Skeleton';
+import { Column, Row } from '../ui/Stack';
+import { Text } from '../ui/Text';
+
+interface HardwareRowProps<Data> {
+  section: DeviceSection;
+  icon: IconName;
+  title: string;
+  query: UseQueryResult<Data>;
+  /** The text below the title; null shows "Not available". */
+  describeData(data: Data): string | null;
+}
+
+/** A full-width card that shows the state of `query` and opens Device Info at `section`. */
+export function HardwareRow<Data>(props: HardwareRowProps<Data>) {
+  const { section, icon, title, query, describeData } = props;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const openSection = () => navigation.navigate('DeviceInfo', { section });
+
+  function renderDetail() {
+    if (query.isPending) {
+      return (
+        <Skeleton>
+          <SkeletonBlock width="70%" height={16} />
+        </Skeleton>
+      );
+    }
+    if (query.isError) {
+      return <Text tone="critical">{t('dashboard.failed')}</Text>;
+    }
+    return <Text variant="detail">{describeData(query.data) ?? t('common.notAvailable')}</Text>;
+  }
+
+  return (
+    <Card testID={`card-${section}`} onPress={query.isError ? undefined : openSection}>
+      <Row gap="md">
+        <IconTile icon={icon} />
+        <Column isFlexible>
+          <Text variant="label">{title}</Text>
+          {renderDetail()}
+        </Column>
+        {query.isError ? (
+          <Button variant="text" label={t('common.retry')} onPress={query.refetch} />
+        ) : (
+          <Icon name="chevron-right" />
+        )}
+      </Row>
+    </Card>
+  );
+}
