@@ -27,6 +27,13 @@ export const APP_SCENARIOS: Scenario[] = [
     },
   },
   {
+    id: 'spanish',
+    title: 'Spanish device',
+    setUp({ system }) {
+      system.state.locale = { languageTag: 'es-ES', uses24HourClock: true };
+    },
+  },
+  {
     id: 'stalled-device',
     title: 'Device calls that never answer',
     setUp({ monitor }) {

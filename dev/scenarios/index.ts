@@ -2,6 +2,7 @@ import { createTypicalApps } from '../sampleData/createTypicalApps';
 import { createFakePhone, type FakePhone } from '../standIns/createFakePhone';
 import { APP_SCENARIOS } from './appScenarios';
 import { DEVICE_SCENARIOS, setUpTypicalDeviceData } from './deviceScenarios';
+import { INSIGHT_SCENARIOS } from './insightScenarios';
 import { setUpTypicalTransferData, TRANSFER_SCENARIOS } from './transferScenarios';
 import { setUpTypicalUpdateData, UPDATE_SCENARIOS } from './updateScenarios';
 import { setUpTypicalUsageData, USAGE_SCENARIOS } from './usageScenarios';
@@ -14,6 +15,7 @@ export const SCENARIO_GROUPS = {
   'Sharing and backups': TRANSFER_SCENARIOS,
   Usage: USAGE_SCENARIOS,
   Device: DEVICE_SCENARIOS,
+  Insights: INSIGHT_SCENARIOS,
 };
 
 const BRIDGE_LATENCY_MS = 60;

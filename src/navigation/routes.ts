@@ -1,5 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { DeviceSection } from '../modules/device/deviceSections';
+import type { PermissionType } from '../modules/permissions/permissionTypes';
 
 export type TabParamList = {
   Apps: undefined;
@@ -14,6 +15,11 @@ export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList>;
   AppDetail: { packageName: string };
   Settings: undefined;
+  Privacy: undefined;
+  About: undefined;
+  UnusedApps: undefined;
+  PermissionTypes: undefined;
+  PermissionHolders: { type: PermissionType };
   ScreenTime: undefined;
   /** `dayStart` is a local midnight in epoch milliseconds. */
   Sessions: { packageName: string; dayStart: number };

@@ -5,8 +5,10 @@ import { APP_SORT_ORDERS } from '../modules/apps/sortApps';
 import { memoizeByServices } from '../services/memoizeByServices';
 import { createStoredCollection } from './persistence';
 
+export const THEMES = ['system', 'light', 'dark'] as const;
+
 const settingsSchema = z.object({
-  theme: z.enum(['system', 'light', 'dark']).catch('system'),
+  theme: z.enum(THEMES).catch('system'),
   includeSystemInUpdates: z.boolean().catch(false),
   onboarded: z.boolean().catch(false),
   appKind: z.enum(APP_KINDS).catch('user'),

@@ -11,35 +11,46 @@ import { Notice } from '../ui/Notice';
  * whole content when there is none. Renders nothing while the listing works.
  */
 export function AppListProblem() {
-  const { t } = useTranslation();
-  const { data: apps, error, refetch } = useAppList();
-  const openSystemPage = useOpenSystemPage();
-  if (!error) {
+  const { data: apps, isError } = useAppList();
+  const { heading, cachedMessage, action } = useProblemDescription();
+  if (!isError) {
     return null;
   }
-
-  const requestAccess = () => openSystemPage(bridge => bridge.requestPackageListAccess());
-  const { cause, icon, tone, action } =
-    error instanceof FilteredListingError
-      ? ({
-          cause: 'hidden',
-          icon: 'eye-off-outline',
-          tone: 'caution',
-          action: { label: t('apps.hidden.allow'), onPress: requestAccess },
-        } as const)
-      : ({
-          cause: 'failed',
-          icon: 'alert-circle-outline',
-          tone: 'critical',
-          action: { label: t('common.retry'), onPress: () => refetch() },
-        } as const);
-
-  const heading = { icon, tone, title: t(`apps.${cause}.title`) };
   return apps ? (
-    <Notice {...heading} message={t(`apps.${cause}.cachedMessage`)} action={action} />
+    <Notice {...heading} message={cachedMessage} action={action} />
   ) : (
-    <EmptyState {...heading} message={t(`apps.${cause}.message`)}>
+    <AppListFailure />
+  );
+}
+
+/** The whole content of a screen that cannot be shown without a current listing. */
+export function AppListFailure() {
+  const { heading, message, action } = useProblemDescription();
+  return (
+    <EmptyState {...heading} message={message}>
       <Button {...action} />
     </EmptyState>
   );
+}
+
+const APPEARANCES = {
+  hidden: { icon: 'eye-off-outline', tone: 'caution' },
+  failed: { icon: 'alert-circle-outline', tone: 'critical' },
+} as const;
+
+function useProblemDescription() {
+  const { t } = useTranslation();
+  const { error, refetch } = useAppList();
+  const openSystemPage = useOpenSystemPage();
+  const cause = error instanceof FilteredListingError ? 'hidden' : 'failed';
+  const requestAccess = () => openSystemPage(bridge => bridge.requestPackageListAccess());
+  return {
+    heading: { ...APPEARANCES[cause], title: t(`apps.${cause}.title`) },
+    message: t(`apps.${cause}.message`),
+    cachedMessage: t(`apps.${cause}.cachedMessage`),
+    action:
+      cause === 'hidden'
+        ? { label: t('apps.hidden.allow'), onPress: requestAccess }
+        : { label: t('common.retry'), onPress: () => refetch() },
+  };
 }

@@ -9,7 +9,10 @@ import { Text } from './Text';
 import { Toggle } from './Toggle';
 import { Touchable, type TouchableProps } from './Touchable';
 
-interface MenuRowProps extends Pick<TouchableProps, 'onPress' | 'role' | 'aria-checked'> {
+interface MenuRowProps extends Pick<
+  TouchableProps,
+  'onPress' | 'role' | 'aria-checked' | 'testID'
+> {
   icon?: IconName;
   tone?: Tone;
   title: string;
@@ -41,7 +44,7 @@ export function MenuRow(props: MenuRowProps) {
       {content}
     </Touchable>
   ) : (
-    <View accessible style={styles.row}>
+    <View accessible testID={touchableProps.testID} style={styles.row}>
       {content}
     </View>
   );

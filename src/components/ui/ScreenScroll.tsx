@@ -1,5 +1,5 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { type Ref, useState } from 'react';
+import { Children, type ReactNode, type Ref, useState } from 'react';
 import { RefreshControl, ScrollView, type ScrollViewProps, StyleSheet, View } from 'react-native';
 import { useKeyboardHeight } from '../../hooks/ui/useKeyboardHeight';
 import { useLayout } from '../../hooks/ui/useLayout';
@@ -62,11 +62,17 @@ export function ScreenList<Item>({ onRefresh, ...props }: ScreenListProps<Item>)
   );
 }
 
+/** Spaces the cards above the rows of a `ScreenList`; takes no space without children. */
+export function ListHeader({ children }: { children: ReactNode }) {
+  return Children.toArray(children).length > 0 && <View style={styles.listHeader}>{children}</View>;
+}
+
 function RowSeparator() {
   return <View style={styles.separator} />;
 }
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, gap: spacing.md },
+  listHeader: { gap: spacing.md, paddingBottom: spacing.md },
   separator: { height: spacing.sm },
 });

@@ -2,8 +2,9 @@ import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Animated, type DimensionValue, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from '../../hooks/ui/useReducedMotion';
-import { spacing, useColors } from '../../theme';
+import { layout, spacing, useColors } from '../../theme';
 import { Card } from './Card';
+import { RowGroup } from './RowGroup';
 import { Column, Row } from './Stack';
 
 const PULSE_DURATION_MS = 700;
@@ -66,6 +67,23 @@ export function SkeletonRows({ rowCount = 7 }: { rowCount?: number }) {
   );
 }
 
+/** The loading state of a `RowGroup`. */
+export function SkeletonValueRows({ rowCount }: { rowCount: number }) {
+  return (
+    <Skeleton>
+      <RowGroup>
+        {Array.from({ length: rowCount }, (_, index) => (
+          <Row key={index} style={styles.valueRow}>
+            <SkeletonBlock width="30%" />
+            <SkeletonBlock width="25%" />
+          </Row>
+        ))}
+      </RowGroup>
+    </Skeleton>
+  );
+}
+
 const styles = StyleSheet.create({
+  valueRow: { height: layout.minTouchTarget, justifyContent: 'space-between' },
   skeleton: { gap: spacing.sm },
 });

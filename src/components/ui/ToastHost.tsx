@@ -10,6 +10,8 @@ import { Touchable } from './Touchable';
 
 const VISIBLE_MS = 3500;
 const VISIBLE_WITH_ACTION_MS = 7000;
+/** Also clears the warning line that makes the selection bar taller. */
+const BAR_CLEARANCE = 36;
 const ICONS = { success: 'check', info: 'information-outline', error: 'alert-outline' } as const;
 
 /** Shows the message that `useShowToast` sets, above the tab bar. Mounted once, at the root. */
@@ -31,7 +33,7 @@ export function ToastHost() {
       aria-live="polite"
       style={[
         styles.frame,
-        { bottom: floatingBarTop + spacing.md, paddingHorizontal: sidePadding },
+        { bottom: floatingBarTop + BAR_CLEARANCE, paddingHorizontal: sidePadding },
       ]}
     >
       {toast && <ToastMessage key={toast.message} toast={toast} onHide={hideToast} />}

@@ -28,11 +28,11 @@ export function ValueRow({ label, value, ...touchableProps }: ValueRowProps) {
     </>
   );
   return touchableProps.onPress || touchableProps.longPress ? (
-    <Touchable {...touchableProps} style={styles.row}>
+    <Touchable {...touchableProps} testID="value-row" style={styles.row}>
       {content}
     </Touchable>
   ) : (
-    <View accessible style={styles.row}>
+    <View accessible testID="value-row" style={styles.row}>
       {content}
     </View>
   );

@@ -1,6 +1,8 @@
 import { getSettingsStore, type Settings } from '../../store/settingsStore';
 import { createStoreHook } from '../createStoreHook';
 
+export { THEMES } from '../../store/settingsStore';
+
 const useSettingsStore = createStoreHook(getSettingsStore);
 
 /** Like `useState`, for one persisted setting. */

@@ -6,12 +6,13 @@ import { useOpenSystemPage } from '../ui/useOpenSystemPage';
 export function useUsageAccess() {
   const { deviceBridge } = useServices();
   const openSystemPage = useOpenSystemPage();
-  const { data, isError } = useQuery({
+  const { data, isError, isFetching } = useQuery({
     queryKey: ['usageAccess'],
     queryFn: () => deviceBridge.hasUsageAccess(),
   });
   return {
     isGranted: isError ? false : data,
+    isChecking: isFetching,
     requestAccess: () => openSystemPage(bridge => bridge.openUsageSettings()),
   };
 }

@@ -1,1 +1,24 @@
-export const unusedApps = {};
+export const unusedApps = {
+  title: 'Unused apps',
+  subtitle: 'Largest first',
+  period: 'Unused for',
+  dayCount: '{{days}} days',
+  summary_one: '{{count, number}} app unused for {{days}} days',
+  summary_other: '{{count, number}} apps unused for {{days}} days',
+  spaceCaption: 'Space you could free',
+  cardHint: 'Find the apps that only take up space',
+  none: 'No app has gone unused for {{days}} days',
+  lastOpened: 'Last opened {{time}}',
+  noRecord: 'No use recorded',
+  emptyTitle: 'Nothing is gathering dust',
+  failedTitle: 'Couldn’t read app usage',
+  failedMessage: 'Android didn’t answer when Kitscope asked when each app was last used.',
+  appBytes: 'App',
+  dataBytes: 'Data',
+  cacheBytes: 'Cache',
+  uninstallHint:
+    'You uninstall on Android’s page for this app. That erases its data, and a backup holds only the app.',
+  backUpAndUninstall: 'Back up, then uninstall',
+  uninstall: 'Go to uninstall',
+  details: 'App details',
+};

@@ -1,7 +1,7 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { AppListControls } from '../../components/apps/AppListControls';
 import { AppListProblem } from '../../components/apps/AppListProblem';
 import { AppRow } from '../../components/apps/AppRow';
@@ -9,7 +9,7 @@ import { AppSelectionBar, AppSelectionHeader } from '../../components/apps/AppSe
 import { NoMatchingApps } from '../../components/apps/NoMatchingApps';
 import { Screen } from '../../components/ui/Screen';
 import { TabHeader } from '../../components/ui/ScreenHeader';
-import { ScreenList, ScreenScrollView } from '../../components/ui/ScreenScroll';
+import { ListHeader, ScreenList, ScreenScrollView } from '../../components/ui/ScreenScroll';
 import { SearchField } from '../../components/ui/SearchField';
 import { SkeletonRows } from '../../components/ui/Skeleton';
 import { useAppList } from '../../hooks/apps/useAppList';
@@ -18,7 +18,6 @@ import { useVisibleApps } from '../../hooks/apps/useVisibleApps';
 import { useSetting } from '../../hooks/settings/useSetting';
 import { useLocale } from '../../i18n/LocaleContext';
 import type { AppSummary } from '../../modules/apps/AppSummary';
-import { spacing } from '../../theme';
 import { sumBy } from '../../utils/sumBy';
 
 const getAppKey = (app: AppSummary) => app.packageName;
@@ -61,8 +60,7 @@ export function AppsScreen() {
           keyExtractor={getAppKey}
           renderItem={renderAppRow}
           onRefresh={refetch}
-          ListHeaderComponent={AppListProblem}
-          ListHeaderComponentStyle={isError && styles.problem}
+          ListHeaderComponent={<ListHeader>{isError && <AppListProblem />}</ListHeader>}
           ListEmptyComponent={<NoMatchingApps query={query} onClearQuery={() => setQuery('')} />}
         />
       ) : (
@@ -84,5 +82,3 @@ function useScrollReset(query: string) {
   }, [query, kind, filters, sortOrder]);
   return listRef;
 }
-
-const styles = StyleSheet.create({ problem: { marginBottom: spacing.md } });

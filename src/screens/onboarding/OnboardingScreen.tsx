@@ -1,3 +1,48 @@
+import { useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { PrivacyStep, UsageStep, WelcomeStep } from '../../components/onboarding/OnboardingSteps';
+import { StepProgress } from '../../components/onboarding/StepProgress';
+import { UsageAccessActions } from '../../components/onboarding/UsageAccessActions';
+import { Badge } from '../../components/ui/Badge';
+import { Button } from '../../components/ui/Button';
+import { Screen } from '../../components/ui/Screen';
+import { ScreenScrollView } from '../../components/ui/ScreenScroll';
+import { Column, Row } from '../../components/ui/Stack';
+import { useSetting } from '../../hooks/settings/useSetting';
+import { useBackButton } from '../../hooks/ui/useBackButton';
+
+const STEPS = [WelcomeStep, PrivacyStep, UsageStep];
+
 export function OnboardingScreen() {
-  return null;
+  const { t } = useTranslation();
+  const [, setOnboarded] = useSetting('onboarded');
+  const [stepIndex, setStepIndex] = useState(0);
+  const showPreviousStep = useCallback(() => setStepIndex(index => index - 1), []);
+  useBackButton(stepIndex > 0 ? showPreviousStep : null);
+
+  const finishOnboarding = () => setOnboarded(true);
+  const Step = STEPS[stepIndex] ?? WelcomeStep;
+  const header = (
+    <>
+      <Row>
+        <Badge label={t('onboarding.stepCount', { step: stepIndex + 1, total: STEPS.length })} />
+        <Column isFlexible />
+        <Button variant="text" label={t('onboarding.skip')} onPress={finishOnboarding} />
+      </Row>
+      <StepProgress stepIndex={stepIndex} stepCount={STEPS.length} />
+    </>
+  );
+
+  return (
+    <Screen header={header}>
+      <ScreenScrollView key={stepIndex}>
+        <Step />
+        {Step === UsageStep ? (
+          <UsageAccessActions onFinish={finishOnboarding} />
+        ) : (
+          <Button label={t('onboarding.next')} onPress={() => setStepIndex(stepIndex + 1)} />
+        )}
+      </ScreenScrollView>
+    </Screen>
+  );
 }

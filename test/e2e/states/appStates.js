@@ -1,3 +1,15 @@
+/** The state that shows the text of `textKey` without any step. */
+function createTextState(name, scenario, textKey) {
+  return { name, scenario, open: ({ t, waitForText }) => waitForText(t(textKey)) };
+}
+
+async function openAppDetail({ t, pressRole, searchApps, pressText, waitForText }, label) {
+  await pressRole('radio', t('apps.kind.all'));
+  await searchApps(label.slice(0, -1));
+  await pressText(label);
+  await waitForText(t('apps.detail.targetSdk'));
+}
+
 export const APP_STATES = [
   { name: 'apps', open: ({ waitForText }) => waitForText('Atlas Maps') },
   {
@@ -5,24 +17,13 @@ export const APP_STATES = [
     scenario: 'stalled-device',
     open: ({ t, getByRole }) => getByRole('progressbar', t('common.loading')).waitFor(),
   },
-  {
-    name: 'apps-failed',
-    scenario: 'failing-device',
-    open: ({ t, waitForText }) => waitForText(t('apps.failed.title')),
-  },
-  {
-    name: 'apps-failed-cached',
-    scenario: 'failing-device-cached',
-    open: ({ t, waitForText }) => waitForText(t('apps.failed.title')),
-  },
-  {
-    name: 'apps-hidden',
-    scenario: 'filtered-list',
-    open: ({ t, waitForText }) => waitForText(t('apps.hidden.title')),
-  },
+  createTextState('apps-failed', 'failing-device', 'apps.failed.title'),
+  createTextState('apps-failed-cached', 'failing-device-cached', 'apps.failed.title'),
+  createTextState('apps-hidden', 'filtered-list', 'apps.hidden.title'),
   { name: 'apps-system', open: ({ t, pressRole }) => pressRole('radio', t('apps.kind.system')) },
   { name: 'apps-no-results', open: ({ searchApps }) => searchApps('zzz') },
-  { name: 'apps-unusual-labels', open: ({ searchApps }) => searchApps('ray') },
+  { name: 'apps-long-label', open: ({ searchApps }) => searchApps('Library') },
+  { name: 'apps-rtl-label', open: ({ searchApps }) => searchApps('prayer') },
   {
     name: 'apps-sort',
     open: ({ t, pressButton }) =>
@@ -43,4 +44,47 @@ export const APP_STATES = [
       await pressButton(t('common.selection.selectAll'));
     },
   },
+  {
+    name: 'apps-filtered',
+    async open({ t, pressButton, pressRole }) {
+      await pressButton(t('apps.filter.title'));
+      await pressRole('switch', new RegExp(t('apps.filter.notFromStore')));
+      await pressButton(t('common.done'));
+    },
+  },
+  { name: 'app-detail', open: preview => openAppDetail(preview, 'Atlas Maps') },
+  {
+    name: 'app-detail-permissions',
+    async open(preview) {
+      await openAppDetail(preview, 'Atlas Maps');
+      await preview.getByText('android.permission.INTERNET').scrollIntoViewIfNeeded();
+    },
+  },
+  {
+    name: 'app-detail-long-label',
+    open: preview =>
+      openAppDetail(preview, 'Municipal Library Catalogue and Reading Room Booking Service'),
+  },
+  { name: 'app-detail-archived', open: preview => openAppDetail(preview, 'Jetway') },
+  {
+    name: 'app-detail-unreadable',
+    async open(preview) {
+      await openAppDetail(preview, 'Audio Overlay');
+      await preview.pressButton(preview.t('apps.actions.share'));
+    },
+  },
+  {
+    name: 'app-detail-removed',
+    async open(preview) {
+      await openAppDetail(preview, 'Atlas Maps');
+      await preview.pressButton(preview.t('apps.actions.settingsName'));
+      await preview.chooseSystemOption('Uninstall');
+    },
+  },
+  {
+    name: 'app-detail-failed',
+    scenario: 'failing-device-cached',
+    open: ({ pressText }) => pressText('Atlas Maps'),
+  },
+  { ...createTextState('crash', 'render-error', 'common.crash.title'), logsErrors: true },
 ];
