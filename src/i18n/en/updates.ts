@@ -1,1 +1,96 @@
-export const updates = {};
+export const updates = {
+  title: 'Updates',
+  lastChecked: 'Last checked {{time}}',
+  neverChecked: 'Not checked yet',
+  checkAll: 'Check all',
+  retryFailed_one: 'Retry {{count, number}} failed',
+  retryFailed_other: 'Retry {{count, number}} failed',
+  checkRemaining_one: 'Check the last app',
+  checkRemaining_other: 'Check the other {{count, number}}',
+  offline: 'No connection — connect to check for updates',
+  summary: {
+    ready: 'Ready',
+    checking: 'Checking',
+    results: 'Results',
+    toCheck_one: 'app to check',
+    toCheck_other: 'apps to check',
+    ofTotal_one: 'of {{count, number}} app',
+    ofTotal_other: 'of {{count, number}} apps',
+    available_one: 'update available',
+    available_other: 'updates available',
+    checked_one: '{{done, number}} of {{count, number}} app checked',
+    checked_other: '{{done, number}} of {{count, number}} apps checked',
+    systemExcluded_one: '{{count, number}} system app not checked',
+    systemExcluded_other: '{{count, number}} system apps not checked',
+  },
+  stopped: {
+    cancelled: {
+      title: 'Check cancelled',
+      message: 'The next check starts with the apps that are left.',
+    },
+    interrupted: {
+      title: 'The check didn’t finish',
+      message: 'Kitscope was closed partway through. The results so far are saved.',
+    },
+    offline: {
+      title: 'The connection dropped',
+      message: 'The check stopped early. The results so far are saved.',
+    },
+    throttled: {
+      title: 'The store is limiting requests',
+      message: 'Kitscope stopped so you aren’t blocked for longer. Try again in about an hour.',
+    },
+  },
+  empty: {
+    unchecked: {
+      title: 'See what’s out of date',
+      message:
+        'Kitscope compares each app with its store page. It sends package names and nothing else.',
+    },
+    noApps: {
+      title: 'No apps to check',
+      message: 'Apps you install show up here. You can also include system apps in Settings.',
+    },
+  },
+  groups: {
+    available: 'Update available',
+    upToDate: 'Up to date',
+    unknown: 'Unknown',
+    pending: 'Pending',
+    ignored: 'Ignored',
+  },
+  reasons: {
+    varies: 'Version varies with device',
+    notListed: 'Not listed in the store',
+    notComparable: 'The versions can’t be compared',
+    timeout: 'The store took too long to answer',
+    network: 'Couldn’t reach the store',
+    throttled: 'The store refused: too many requests',
+    unreadable: 'Couldn’t read the store page',
+  },
+  row: {
+    listingChanged: 'Store page changed on {{date}}, after your last update',
+    lastKnown: 'From an earlier check. {{reason}}.',
+    skipped: 'Version {{version}} skipped',
+    ignored: 'Left out of checks',
+  },
+  menu: {
+    open: 'More options for {{label}}',
+    releaseNotes: 'What’s new',
+    backUp: 'Back up {{version}} first',
+    backedUp: 'Version {{version}} is backed up',
+    cannotBackUp: 'Can’t be backed up',
+    downgradeHint: 'Going back means uninstalling the app first, which erases its data.',
+    skip: 'Skip version {{version}}',
+    skipHint: 'You’ll still see the next one.',
+    ignore: 'Ignore this app',
+    ignoreHint: 'Kitscope stops checking it.',
+    restore: { ignoredApp: 'Stop ignoring', skippedVersion: 'Stop skipping this version' },
+    check: 'Check this app now',
+  },
+  toast: {
+    update: 'Update',
+    ignored: 'Ignoring {{label}}',
+    restored: 'Showing updates for {{label}} again',
+  },
+};

@@ -1,0 +1,104 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useUpdateRunner, useUpdateStore } from '../../hooks/updates/useUpdateStore';
+import { useLocale } from '../../i18n/LocaleContext';
+import type { UpdateOverview } from '../../modules/updates/buildUpdateOverview';
+import type { UpdateRun } from '../../modules/updates/UpdateRun';
+import { spacing } from '../../theme';
+import { Button } from '../ui/Button';
+import { ProgressBar } from '../ui/ProgressBar';
+import { Column, Row } from '../ui/Stack';
+import { SummaryCard } from '../ui/SummaryCard';
+import { Text } from '../ui/Text';
+
+/** The card that leads the tab: the progress of a run, or the results and "Check all". */
+export function UpdateSummary({ overview }: { overview: UpdateOverview }) {
+  const run = useUpdateStore(state => state.run);
+  return run?.state === 'running' ? <RunProgress run={run} /> : <Results overview={overview} />;
+}
+
+function Figure({ value, unit }: { value: number; unit: string }) {
+  const { formatNumber } = useLocale();
+  return (
+    <Row accessible isWrapping testID="update-figure" style={styles.figure}>
+      <Text variant="figure">{formatNumber(value)}</Text>
+      <Text variant="label" tone="subtle" style={styles.unit}>
+        {unit}
+      </Text>
+    </Row>
+  );
+}
+
+function RunProgress({ run: { done, total } }: { run: UpdateRun }) {
+  const { t } = useTranslation();
+  const { cancelRun } = useUpdateRunner();
+  return (
+    <SummaryCard caption={t('updates.summary.checking')}>
+      <Figure value={done} unit={t('updates.summary.ofTotal', { count: total })} />
+      <ProgressBar
+        label={t('updates.summary.checked', { done, count: total })}
+        fraction={total > 0 ? done / total : 1}
+      />
+      <Button
+        variant="secondary"
+        label={t('common.cancel')}
+        onPress={cancelRun}
+        style={styles.actions}
+      />
+    </SummaryCard>
+  );
+}
+
+function Results({ overview }: { overview: UpdateOverview }) {
+  const { groups, checkableApps, pendingApps, failedApps, excludedSystemCount } = overview;
+  const { t } = useTranslation();
+  const { checkApps } = useUpdateRunner();
+  const total = checkableApps.length;
+  const done = total - pendingApps.length;
+  const updateCount = groups.available.length;
+  const hasResults = done > 0 || updateCount > 0;
+
+  return (
+    <SummaryCard caption={t(hasResults ? 'updates.summary.results' : 'updates.summary.ready')}>
+      {hasResults ? (
+        <Figure value={updateCount} unit={t('updates.summary.available', { count: updateCount })} />
+      ) : (
+        <Figure value={total} unit={t('updates.summary.toCheck', { count: total })} />
+      )}
+      <Column>
+        {hasResults && (
+          <Text aria-live="polite">{t('updates.summary.checked', { done, count: total })}</Text>
+        )}
+        {excludedSystemCount > 0 && (
+          <Text tone="subtle">
+            {t('updates.summary.systemExcluded', { count: excludedSystemCount })}
+          </Text>
+        )}
+      </Column>
+      <Row isWrapping style={styles.actions}>
+        <Button
+          icon="refresh"
+          label={t('updates.checkAll')}
+          isDisabled={total === 0}
+          onPress={() => checkApps(checkableApps, 'all')}
+          style={styles.button}
+        />
+        {failedApps.length > 0 && (
+          <Button
+            variant="secondary"
+            label={t('updates.retryFailed', { count: failedApps.length })}
+            onPress={() => checkApps(failedApps, 'subset')}
+            style={styles.button}
+          />
+        )}
+      </Row>
+    </SummaryCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  figure: { alignItems: 'baseline', rowGap: 0 },
+  unit: { flexShrink: 1 },
+  actions: { marginTop: spacing.sm },
+  button: { flexGrow: 1, flexShrink: 1 },
+});
