@@ -1,3 +1,4 @@
+import { sumByteCounts } from '../../src/modules/usage/dataUsage';
 import { FIRST_APP_UID, REMOVED_UID } from '../../src/modules/usage/uids';
 import type {
   ByteCounts,
@@ -5,7 +6,6 @@ import type {
   NetworkType,
   TimeRange,
 } from '../../src/services/bridge/usage';
-import { sumBy } from '../../src/utils/sumBy';
 import type { FakePackages } from './createFakePackages';
 
 export interface TrafficRecord extends ByteCounts {
@@ -13,13 +13,6 @@ export interface TrafficRecord extends ByteCounts {
   owner: string | number | null;
   network: NetworkType;
   time: number;
-}
-
-function sumRecords(records: TrafficRecord[]): ByteCounts {
-  return {
-    rxBytes: sumBy(records, record => record.rxBytes),
-    txBytes: sumBy(records, record => record.txBytes),
-  };
 }
 
 /** Android's per-UID network counters. */
@@ -55,9 +48,9 @@ export function createFakeTraffic(packages: FakePackages) {
       uids: uids.map(uid => ({
         uid,
         packageNames: listPackageNames(uid),
-        ...sumRecords(matches.filter(record => getBilledUid(record) === uid)),
+        ...sumByteCounts(matches.filter(record => getBilledUid(record) === uid)),
       })),
-      deviceTotal: sumRecords(matches),
+      deviceTotal: sumByteCounts(matches),
     };
   }
 

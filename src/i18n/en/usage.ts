@@ -1,4 +1,5 @@
 export const usage = {
+  today: 'today',
   timeRange: '{{start}} – {{end}}',
   lastDays_one: '{{value}} in {{count}} day',
   lastDays_other: '{{value}} in {{count}} days',
@@ -45,7 +46,6 @@ export const usage = {
     title: 'Sessions',
     count_one: '{{count, number}} session',
     count_other: '{{count, number}} sessions',
-    appDetails: 'App details',
     empty: {
       title: 'No sessions',
       message: 'This app wasn’t on screen on this day. Pick another day in the chart.',

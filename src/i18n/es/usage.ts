@@ -1,6 +1,7 @@
 import type { usage as english } from '../en/usage';
 
 export const usage: typeof english = {
+  today: 'hoy',
   timeRange: '{{start}} – {{end}}',
   lastDays_one: '{{value}} en {{count}} día',
   lastDays_other: '{{value}} en {{count}} días',
@@ -48,7 +49,6 @@ export const usage: typeof english = {
     title: 'Sesiones',
     count_one: '{{count, number}} sesión',
     count_other: '{{count, number}} sesiones',
-    appDetails: 'Detalles de la app',
     empty: {
       title: 'Sin sesiones',
       message: 'Esta app no estuvo en pantalla ese día. Elige otro día en el gráfico.',

@@ -1,3 +1,86 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { ChipGroup } from '../../components/ui/Chip';
+import { Screen } from '../../components/ui/Screen';
+import { StackHeader } from '../../components/ui/ScreenHeader';
+import { DataUsageList } from '../../components/usage/DataUsageList';
+import { UsageFallback } from '../../components/usage/UsageFallback';
+import { useNetworkStats } from '../../hooks/usage/useNetworkStats';
+import { useLocale } from '../../i18n/LocaleContext';
+import { NETWORK_TYPES } from '../../modules/usage/dataUsage';
+import { getRecentDaysRange } from '../../modules/usage/localDays';
+import type { NetworkType } from '../../services/bridge/usage';
+import { spacing } from '../../theme';
+
+const DAY_COUNTS = [1, 7, 30];
+
 export function DataUsageScreen() {
-  return null;
+  const { t } = useTranslation();
+  const [dayCount, setDayCount] = useState(1);
+  // Every phone has Wi-Fi; not every phone has a SIM.
+  const [network, setNetwork] = useState<NetworkType>('wifi');
+  const state = useNetworkStats(network, dayCount);
+  const period = usePeriodLabel(dayCount);
+
+  const header = (
+    <>
+      <StackHeader title={t('usage.data.title')} subtitle={period} />
+      {state.status !== 'denied' && (
+        <View style={styles.pickers}>
+          <ChipGroup
+            label={t('usage.data.period')}
+            options={DAY_COUNTS.map(count => ({
+              value: count,
+              label: count === 1 ? t('common.today') : t('usage.data.dayCount', { count }),
+            }))}
+            value={dayCount}
+            onChange={setDayCount}
+          />
+          <ChipGroup
+            label={t('usage.data.network')}
+            options={NETWORK_TYPES.map(value => ({ value, label: t(`usage.data.${value}`) }))}
+            value={network}
+            onChange={setNetwork}
+          />
+        </View>
+      )}
+    </>
+  );
+
+  return (
+    <Screen header={header}>
+      {state.status === 'granted' ? (
+        <DataUsageList
+          // A new list starts at the top.
+          key={`${network}-${dayCount}`}
+          stats={state.value}
+          network={network}
+          onRefresh={state.refetch}
+          onShowWifi={() => setNetwork('wifi')}
+        />
+      ) : (
+        <UsageFallback state={state} errorTitle={t('usage.data.failed')} chartHeight={32} />
+      )}
+    </Screen>
+  );
 }
+
+/** "10 January", or "4 January – 10 January". */
+function usePeriodLabel(dayCount: number): string {
+  const { t } = useTranslation();
+  const { formatDate } = useLocale();
+  const formatDay = (time: number) => formatDate(time, { day: 'numeric', month: 'long' });
+  const now = Date.now();
+  const start = formatDay(getRecentDaysRange(now, dayCount).from);
+  return dayCount === 1 ? start : t('usage.timeRange', { start, end: formatDay(now) });
+}
+
+const styles = StyleSheet.create({
+  pickers: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+  },
+});

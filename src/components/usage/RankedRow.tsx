@@ -1,0 +1,36 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { spacing, type Tone } from '../../theme';
+import { ListRow } from '../ui/ListRow';
+import { Meter } from '../ui/Meter';
+import { Text } from '../ui/Text';
+
+interface RankedRowProps {
+  leading: ReactNode;
+  title: string;
+  value: string;
+  /** The value relative to the largest in the list, from 0 to 1. */
+  fraction: number;
+  tone?: Tone;
+  /** The lines below the meter. */
+  details?: string[];
+  onPress?(): void;
+  testID: string;
+}
+
+export function RankedRow({ value, fraction, tone, details = [], ...rowProps }: RankedRowProps) {
+  return (
+    <ListRow {...rowProps} accessory={<Text variant="value">{value}</Text>}>
+      <View style={styles.meter}>
+        <Meter segments={[{ fraction, tone }]} />
+      </View>
+      {details.map(detail => (
+        <Text key={detail} variant="detail">
+          {detail}
+        </Text>
+      ))}
+    </ListRow>
+  );
+}
+
+const styles = StyleSheet.create({ meter: { paddingVertical: spacing.xs } });

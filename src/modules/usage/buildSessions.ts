@@ -1,0 +1,47 @@
+import type { TimeRange, UsageEvent } from '../../services/bridge/usage';
+import { groupBy } from '../../utils/groupBy';
+import { getDayStart } from './localDays';
+import { mergeIntervals } from './mergeIntervals';
+import { pairActivityEvents } from './pairActivityEvents';
+
+const MAX_ACTIVITY_GAP_MS = 2000;
+const MIN_SESSION_MS = 1000;
+
+/** Times are epoch milliseconds. */
+export interface UsageSession {
+  packageName: string;
+  start: number;
+  end: number;
+  durationMs: number;
+}
+
+/**
+ * The sessions between `from` and `to`, ordered by start and cut at the device's local midnight.
+ * `events` should begin before `from`, so that a session that crosses it is clipped and not lost.
+ * A session that is still open ends at `to`, which therefore must not be in the future.
+ */
+export function buildSessions(
+  events: readonly UsageEvent[],
+  { from, to }: TimeRange,
+): UsageSession[] {
+  const intervalsByApp = groupBy(pairActivityEvents(events, to), item => item.packageName);
+  return [...intervalsByApp]
+    .flatMap(([packageName, intervals]) =>
+      mergeIntervals(intervals, MAX_ACTIVITY_GAP_MS).flatMap(({ start, end }) =>
+        splitAtMidnight(packageName, Math.max(start, from), Math.min(end, to)),
+      ),
+    )
+    .filter(session => session.durationMs >= MIN_SESSION_MS)
+    .sort((left, right) => left.start - right.start);
+}
+
+function splitAtMidnight(packageName: string, from: number, to: number): UsageSession[] {
+  const sessions: UsageSession[] = [];
+  let start = from;
+  while (start < to) {
+    const end = Math.min(getDayStart(start, 1), to);
+    sessions.push({ packageName, start, end, durationMs: end - start });
+    start = end;
+  }
+  return sessions;
+}
