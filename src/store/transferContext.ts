@@ -1,0 +1,12 @@
+import { createFileQueue } from '../modules/sharing/createFileQueue';
+import { createTransferCache } from '../modules/sharing/createTransferCache';
+import type { TransferContext } from '../modules/sharing/TransferContext';
+import { memoizeByServices } from '../services/memoizeByServices';
+import { getBackupStore } from './backupStore';
+
+export const getTransferContext = memoizeByServices((services): TransferContext => ({
+  ...services,
+  backupIndex: getBackupStore(services).getState(),
+  fileQueue: createFileQueue(services.deviceBridge),
+  transferCache: createTransferCache(services.fileSystem),
+}));
