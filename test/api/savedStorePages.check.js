@@ -1,4 +1,4 @@
-// Needs pages saved from the store, so `npm run test:store-pages` runs it and `npm test` does not.
+// Needs pages saved from the store, so `npm test` does not run it. docs/updates.md has the command.
 import { createStoreVersionSource } from '../../src/api/createStoreVersionSource';
 import { readSavedStorePages } from '../support/readSavedStorePages';
 import { startStoreServer } from '../support/startStoreServer';

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useHasBackup } from '../../hooks/backups/useHasBackup';
+import { useLastCheckedText } from '../../hooks/updates/useLastCheckedText';
 import { useUpdateActions } from '../../hooks/updates/useUpdateActions';
 import { useUpdateDescription } from '../../hooks/updates/useUpdateDescription';
 import { useIsCheckRunning, useUpdateStore } from '../../hooks/updates/useUpdateStore';
-import { useLocale } from '../../i18n/LocaleContext';
 import { type AppSummary, getVersionLabel } from '../../modules/apps/AppSummary';
 import { createStyleHook, radius, spacing } from '../../theme';
 import { AppIcon } from '../apps/AppIcon';
@@ -18,9 +18,9 @@ import { UpdateStatusText } from './UpdateStatusText';
 /** The trailing menu of a row: the app's result, its release notes and its actions. */
 export function UpdateMenuSheet({ app, onClose }: { app: AppSummary; onClose(): void }) {
   const { t } = useTranslation();
-  const { formatRelativeDateTime } = useLocale();
   const description = useUpdateDescription(app);
   const check = useUpdateStore(state => state.checks.get(app.packageName));
+  const subtitle = useLastCheckedText(check?.checkedAt ?? null);
   const isCheckRunning = useIsCheckRunning();
   const actions = useUpdateActions(app);
   const exclusionKind = description.group === 'ignored' ? description.exclusion.kind : null;
@@ -33,11 +33,7 @@ export function UpdateMenuSheet({ app, onClose }: { app: AppSummary; onClose(): 
   return (
     <BottomSheet
       title={app.label}
-      subtitle={
-        check?.checkedAt
-          ? t('updates.lastChecked', { time: formatRelativeDateTime(check.checkedAt) })
-          : t('updates.neverChecked')
-      }
+      subtitle={subtitle}
       leading={<AppIcon packageName={app.packageName} />}
       onClose={onClose}
       footer={

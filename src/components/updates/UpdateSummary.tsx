@@ -1,3 +1,4 @@
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useUpdateRunner, useUpdateStore } from '../../hooks/updates/useUpdateStore';
@@ -10,6 +11,8 @@ import { ProgressBar } from '../ui/ProgressBar';
 import { Column, Row } from '../ui/Stack';
 import { SummaryCard } from '../ui/SummaryCard';
 import { Text } from '../ui/Text';
+
+const DOUBLE_TAP_TIMEOUT_MS = 300;
 
 /** The card that leads the tab: the progress of a run, or the results and "Check all". */
 export function UpdateSummary({ overview }: { overview: UpdateOverview }) {
@@ -31,7 +34,6 @@ function Figure({ value, unit }: { value: number; unit: string }) {
 
 function RunProgress({ run: { done, total } }: { run: UpdateRun }) {
   const { t } = useTranslation();
-  const { cancelRun } = useUpdateRunner();
   return (
     <SummaryCard caption={t('updates.summary.checking')}>
       <Figure value={done} unit={t('updates.summary.ofTotal', { count: total })} />
@@ -39,13 +41,28 @@ function RunProgress({ run: { done, total } }: { run: UpdateRun }) {
         label={t('updates.summary.checked', { done, count: total })}
         fraction={total > 0 ? done / total : 1}
       />
-      <Button
-        variant="secondary"
-        label={t('common.cancel')}
-        onPress={cancelRun}
-        style={styles.actions}
-      />
+      <CancelButton />
     </SummaryCard>
+  );
+}
+
+/** It appears where "Check all" was, so it ignores the second tap of a double tap. */
+function CancelButton() {
+  const { t } = useTranslation();
+  const { cancelRun } = useUpdateRunner();
+  const [isDisabled, setIsDisabled] = useState(true);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsDisabled(false), DOUBLE_TAP_TIMEOUT_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return (
+    <Button
+      variant="secondary"
+      label={t('common.cancel')}
+      isDisabled={isDisabled}
+      onPress={cancelRun}
+      style={styles.actions}
+    />
   );
 }
 

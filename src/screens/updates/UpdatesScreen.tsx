@@ -8,23 +8,21 @@ import { UpdateList } from '../../components/updates/UpdateList';
 import { UpdateMenuSheet } from '../../components/updates/UpdateMenuSheet';
 import { UpdateSkeleton } from '../../components/updates/UpdateSkeleton';
 import { useAppList, useAppsByName } from '../../hooks/apps/useAppList';
+import { useLastCheckedText } from '../../hooks/updates/useLastCheckedText';
 import { useUpdateStore } from '../../hooks/updates/useUpdateStore';
-import { useLocale } from '../../i18n/LocaleContext';
 
 export function UpdatesScreen() {
   const { t } = useTranslation();
-  const { formatRelativeDateTime } = useLocale();
-  // Reading dataUpdatedAt renders on each resume, so that "today" becomes "yesterday".
-  const { data: apps, isError, refetch, dataUpdatedAt: _dataUpdatedAt } = useAppList();
+  const { data: apps, isError, refetch } = useAppList();
   const appsByName = useAppsByName();
-  const lastCheckedAt = useUpdateStore(state => state.lastCheckedAt);
+  const subtitle = useLastCheckedText(useUpdateStore(state => state.lastCheckedAt));
   const [menuPackageName, setMenuPackageName] = useState<string>();
   const menuApp = menuPackageName && appsByName?.get(menuPackageName);
+  if (menuPackageName && !menuApp) {
+    // The app was uninstalled; installing it again must not reopen its menu.
+    setMenuPackageName(undefined);
+  }
 
-  const subtitle =
-    lastCheckedAt === null
-      ? t('updates.neverChecked')
-      : t('updates.lastChecked', { time: formatRelativeDateTime(lastCheckedAt) });
   return (
     <Screen header={<TabHeader title={t('updates.title')} subtitle={subtitle} />}>
       {apps ? (

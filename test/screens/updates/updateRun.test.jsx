@@ -20,10 +20,23 @@ const TWO_FAST_FOUR_STALLED = createAppOptions(6, index =>
   index < 2 ? { version: '1.0.0' } : { failure: 'stalled' },
 );
 
-test('cancelling puts the remaining apps in a collapsed Pending group', async () => {
+async function cancelRun() {
+  await advanceTime(300);
+  await pressButton('Cancel');
+}
+
+test('the second tap of a double tap on "Check all" does not cancel', async () => {
   await renderCheckedApps(TWO_FAST_FOUR_STALLED);
 
   await pressButton('Cancel');
+
+  expect(screen.getByRole('progressbar', { name: '2 of 6 apps checked' })).toBeOnTheScreen();
+});
+
+test('cancelling puts the remaining apps in a collapsed Pending group', async () => {
+  await renderCheckedApps(TWO_FAST_FOUR_STALLED);
+
+  await cancelRun();
 
   expect(screen.getByText('Check cancelled')).toBeOnTheScreen();
   expect(queryGroupHeader('Pending, 4 apps')).toBeCollapsed();
@@ -34,7 +47,7 @@ test('cancelling keeps a known update', async () => {
   phone.store.entries.set(NOTES_APP.packageName, { failure: 'stalled' });
   await pressButton('Check all');
 
-  await pressButton('Cancel');
+  await cancelRun();
 
   expect(getRow('available').getByText('2.4.1')).toBeOnTheScreen();
 });
