@@ -1,14 +1,16 @@
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useGetPermissionName } from '../../hooks/permissions/useGetPermissionName';
 import { getPermissionState, groupPermissions } from '../../modules/permissions/groupPermissions';
 import type { PermissionEntry } from '../../services/bridge/packages';
+import { spacing } from '../../theme';
 import { Badge } from '../ui/Badge';
 import { Card } from '../ui/Card';
 import { GroupCaption } from '../ui/GroupCaption';
-import { MenuRow } from '../ui/MenuRow';
 import { RowGroup } from '../ui/RowGroup';
 import { SectionHeader } from '../ui/SectionHeader';
+import { Column, Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
 
 export function PermissionList({ permissions }: { permissions: PermissionEntry[] }) {
@@ -54,16 +56,22 @@ function PermissionRow({ permission }: { permission: PermissionEntry }) {
   const state = getPermissionState(permission);
   const grantedTone = permission.dangerous ? 'caution' : 'positive';
   return (
-    <MenuRow
-      testID="permission-row"
-      title={getPermissionName(permission.name, permission.label)}
-      description={permission.name}
-      accessory={
+    <Column accessible testID="permission-row" style={styles.row}>
+      <Row isWrapping>
+        <Text variant="value" style={styles.name}>
+          {getPermissionName(permission.name, permission.label)}
+        </Text>
         <Badge
           label={t(`permissions.state.${state}`)}
           tone={state === 'granted' ? grantedTone : 'body'}
         />
-      }
-    />
+      </Row>
+      <Text variant="detail">{permission.name}</Text>
+    </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { paddingVertical: spacing.sm + 2 },
+  name: { flexGrow: 1, flexShrink: 1, flexBasis: '55%' },
+});

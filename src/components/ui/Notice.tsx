@@ -22,10 +22,13 @@ interface NoticeProps {
 
 /** An inline message beside content that stays usable. */
 export function Notice({ tone = 'informative', icon, title, message, action }: NoticeProps) {
-  const color = useColors()[tone];
-  const tint = { backgroundColor: applyOpacity(color, 0.1), borderColor: applyOpacity(color, 0.3) };
+  const colors = useColors();
+  const surface = { backgroundColor: colors.chip, borderColor: applyOpacity(colors[tone], 0.3) };
   return (
-    <View style={[styles.notice, tint]} aria-live="polite">
+    <View style={[styles.notice, surface]} aria-live="polite">
+      <View
+        style={[StyleSheet.absoluteFill, { backgroundColor: applyOpacity(colors[tone], 0.08) }]}
+      />
       <Icon name={icon ?? DEFAULT_ICONS[tone]} size={20} tone={tone} />
       <Column isFlexible>
         {title && <Text variant="value">{title}</Text>}
@@ -43,6 +46,7 @@ const styles = StyleSheet.create({
     padding: spacing.md,
     borderRadius: radius.field,
     borderWidth: 1,
+    overflow: 'hidden',
   },
   action: { alignSelf: 'flex-start', marginLeft: -spacing.md, marginBottom: -spacing.sm },
 });

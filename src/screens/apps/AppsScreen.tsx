@@ -6,6 +6,7 @@ import { AppListControls } from '../../components/apps/AppListControls';
 import { AppListProblem } from '../../components/apps/AppListProblem';
 import { AppRow } from '../../components/apps/AppRow';
 import { AppSelectionBar, AppSelectionHeader } from '../../components/apps/AppSelection';
+import { ExportButton } from '../../components/apps/ExportButton';
 import { NoMatchingApps } from '../../components/apps/NoMatchingApps';
 import { Screen } from '../../components/ui/Screen';
 import { TabHeader } from '../../components/ui/ScreenHeader';
@@ -40,7 +41,11 @@ export function AppsScreen() {
       {isSelecting ? (
         <AppSelectionHeader visibleApps={visibleApps} />
       ) : (
-        <TabHeader title={t('apps.title')} subtitle={apps && `${appCount} · ${totalSize}`} />
+        <TabHeader
+          title={t('apps.title')}
+          subtitle={apps && `${appCount} · ${totalSize}`}
+          trailing={visibleApps.length > 0 && <ExportButton apps={visibleApps} />}
+        />
       )}
       {(apps || !isError) && (
         <View>

@@ -1,37 +1,28 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { AccessRows } from '../../components/settings/AccessRows';
+import { ThemePicker } from '../../components/settings/ThemePicker';
 import { ClearCacheRow } from '../../components/sharing/ClearCacheRow';
-import { Card } from '../../components/ui/Card';
-import { ChipGroup } from '../../components/ui/Chip';
 import { GroupCaption } from '../../components/ui/GroupCaption';
 import { LinkRow, MenuRow, SwitchRow } from '../../components/ui/MenuRow';
 import { RowGroup } from '../../components/ui/RowGroup';
 import { Screen } from '../../components/ui/Screen';
 import { StackHeader } from '../../components/ui/ScreenHeader';
 import { ScreenScrollView } from '../../components/ui/ScreenScroll';
-import { THEMES, useSetting } from '../../hooks/settings/useSetting';
+import { useSetting } from '../../hooks/settings/useSetting';
 import { useServices } from '../../services/ServicesContext';
 
 export function SettingsScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { fileSystem } = useServices();
-  const [theme, setTheme] = useSetting('theme');
   const [includesSystem, setIncludesSystem] = useSetting('includeSystemInUpdates');
 
   return (
     <Screen header={<StackHeader title={t('settings.title')} />}>
       <ScreenScrollView>
         <GroupCaption title={t('settings.theme.title')} />
-        <Card>
-          <ChipGroup
-            label={t('settings.theme.title')}
-            options={THEMES.map(value => ({ value, label: t(`settings.theme.${value}`) }))}
-            value={theme}
-            onChange={setTheme}
-          />
-        </Card>
+        <ThemePicker />
 
         <GroupCaption title={t('settings.updates.title')} />
         <RowGroup>

@@ -104,7 +104,7 @@ test('without usage access the grant card shows, and the list fills in on return
   phone.usage.state.hasAccess = false;
   await openUnusedApps(phone);
 
-  await pressButton('Grant usage access');
+  await pressButton('Open settings');
   await chooseSystemOption(phone, 'Allow');
 
   expect(listRowTitles('unused-row')).toEqual(['Season', 'Year', 'Month']);
