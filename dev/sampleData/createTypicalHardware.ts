@@ -94,7 +94,7 @@ export function createTypicalHardware(): SampleHardware {
       ],
     },
     cpuFrequenciesKhz: [
-      955_000, 955_000, 1_197_000, 820_000, 1_795_000, 1_328_000, 1_795_000, 2_253_000,
+      955_000, 955_000, 1_197_000, 1_098_000, 1_795_000, 1_328_000, 1_795_000, 2_253_000,
     ],
     gpu: {
       renderer: 'Mali-G715',

@@ -31,7 +31,9 @@ test('the last section reaches the top even when it is short', async ({ page }) 
   await expect.poll(() => getSectionDistance(page, 'sensors')).toBe(0);
 });
 
-test('the chip of the section that the user scrolls to is selected and in view', async ({ page }) => {
+test('the chip of the section that the user scrolls to is selected and in view', async ({
+  page,
+}) => {
   const preview = await openPreview(page);
   await openHardwareCard(preview, 'system');
   await preview.waitForText('Accelerometer');

@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import { useBuild, useCameras } from '../../hooks/device/useHardware';
 import { joinParts, useHardwareFormatters } from '../../hooks/device/useHardwareFormatters';
 import { type Camera, CAMERA_FACINGS } from '../../modules/device/parseCameras';
@@ -52,7 +53,7 @@ function CamerasRow() {
 }
 
 function SystemRow() {
-  const { t } = useHardwareFormatters();
+  const { t } = useTranslation();
   return (
     <HardwareRow
       section="system"

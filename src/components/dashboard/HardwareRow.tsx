@@ -35,7 +35,11 @@ export function HardwareRow<Data>(props: HardwareRowProps<Data>) {
       );
     }
     if (query.isError) {
-      return <Text tone="critical">{t('dashboard.failed')}</Text>;
+      return (
+        <Text variant="detail" tone="critical">
+          {t('dashboard.failed')}
+        </Text>
+      );
     }
     return <Text variant="detail">{describeData(query.data) ?? t('common.notAvailable')}</Text>;
   }
@@ -43,9 +47,9 @@ export function HardwareRow<Data>(props: HardwareRowProps<Data>) {
   return (
     <Card testID={`card-${section}`} onPress={query.isError ? undefined : openSection}>
       <Row gap="md">
-        <IconTile icon={icon} />
+        <IconTile icon={icon} size={36} />
         <Column isFlexible>
-          <Text variant="label">{title}</Text>
+          <Text variant="value">{title}</Text>
           {renderDetail()}
         </Column>
         {query.isError ? (

@@ -1,6 +1,6 @@
+import { useTranslation } from 'react-i18next';
 import { useBattery, useCpu, useMemory, useStorage } from '../../hooks/device/useHardware';
 import { joinParts, useHardwareFormatters } from '../../hooks/device/useHardwareFormatters';
-import { useTranslation } from 'react-i18next';
 import type { Capacity } from '../../modules/device/parseCapacity';
 import type { Tone } from '../../theme';
 import { Meter } from '../ui/Meter';
@@ -72,7 +72,7 @@ export function CpuTile() {
   return (
     <HardwareTile
       section="cpu"
-      icon="cpu-64-bit"
+      icon="speedometer"
       tone="caution"
       caption={t('device.sections.cpu')}
       query={useCpu()}

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { ReportSection } from '../../modules/device/deviceReport';
 import type { Sensor } from '../../modules/device/parseSensors';
-import { layout } from '../../theme';
+import { layout, spacing } from '../../theme';
 import { Card } from '../ui/Card';
 import { Notice } from '../ui/Notice';
 import { RowGroup } from '../ui/RowGroup';
@@ -21,7 +21,9 @@ interface ReportSectionViewProps {
   onOpenSensor(sensor: Sensor): void;
 }
 
-export const ReportSectionView = memo(function ReportSectionView(props: ReportSectionViewProps) {
+export const ReportSectionView = memo(function ReportSectionViewBase(
+  props: ReportSectionViewProps,
+) {
   return (
     <Column gap="md">
       <SectionHeader title={props.section.title} />
@@ -48,6 +50,11 @@ function SectionContent({ section, onOpenSensor }: ReportSectionViewProps) {
   }
   return (
     <>
+      {(section.id === 'cameras' || section.id === 'sensors') && (
+        <Text variant="detail" style={styles.note}>
+          {t(`device.${section.id}.note`)}
+        </Text>
+      )}
       {section.groups.map(({ title = '', rows }) => (
         <Column key={title} gap="sm">
           {title !== '' && <Text variant="caption">{title}</Text>}
@@ -62,7 +69,6 @@ function SectionContent({ section, onOpenSensor }: ReportSectionViewProps) {
           </RowGroup>
         </Column>
       ))}
-      {section.id === 'cameras' && <Text variant="detail">{t('device.cameras.note')}</Text>}
     </>
   );
 }
@@ -83,5 +89,6 @@ function SectionSkeleton() {
 }
 
 const styles = StyleSheet.create({
+  note: { marginTop: -spacing.sm },
   skeletonRow: { height: layout.minTouchTarget, justifyContent: 'space-between' },
 });

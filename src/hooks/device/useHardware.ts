@@ -12,12 +12,14 @@ import type { Services } from '../../services/Services';
 import { useServices } from '../../services/ServicesContext';
 import { usePollingInterval } from '../ui/usePollingInterval';
 
+/** The other sections are read on mount, on resume and on refresh. */
 const POLLING_INTERVALS_MS: Partial<Record<DeviceSection, number>> = {
   cpu: 1_000,
   memory: 3_000,
   battery: 5_000,
   storage: 10_000,
 };
+const NO_POLLING = 0;
 const CPU_INFO_STALE_TIME_MS = 60_000;
 
 /** One query per section, so that a failing source affects nothing else. */
@@ -26,7 +28,7 @@ function useHardwareQuery<Data>(
   readData: (services: Services, client: QueryClient) => Promise<Data>,
 ) {
   const services = useServices();
-  const intervalMs = usePollingInterval(POLLING_INTERVALS_MS[section] ?? 0);
+  const intervalMs = usePollingInterval(POLLING_INTERVALS_MS[section] ?? NO_POLLING);
   return useQuery({
     queryKey: ['hardware', section],
     queryFn: ({ client }) => readData(services, client),

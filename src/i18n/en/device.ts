@@ -134,8 +134,7 @@ export const device = {
     },
   },
   sensors: {
-    count_one: '{{count, number}} sensor · Tap for a live reading',
-    count_other: '{{count, number}} sensors · Tap for a live reading',
+    note: 'Tap a sensor for a live reading.',
     unnamed: 'Unnamed sensor',
     range: 'Range',
     rangeSummary: 'Range {{range}}',

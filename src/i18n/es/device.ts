@@ -136,8 +136,7 @@ export const device: typeof english = {
     },
   },
   sensors: {
-    count_one: '{{count, number}} sensor · Toca para ver su lectura',
-    count_other: '{{count, number}} sensores · Toca para ver su lectura',
+    note: 'Toca un sensor para ver su lectura en tiempo real.',
     unnamed: 'Sensor sin nombre',
     range: 'Rango',
     rangeSummary: 'Rango {{range}}',

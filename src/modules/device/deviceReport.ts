@@ -55,7 +55,9 @@ export function searchReport(sections: ReportSection[], query: string): ReportSe
 /** Returns the report as plain text, with `missingText` for each absent value or section. */
 export function formatReport(title: string, sections: ReportSection[], missingText: string) {
   function formatGroup(group: ReportGroup): string {
-    const lines = group.rows.map(row => `${row.label}: ${row.value ?? missingText}`);
+    const lines = group.rows.map(
+      ({ label, value }) => `${label}: ${value?.replace(/\n/g, ' · ') ?? missingText}`,
+    );
     return (group.title ? [`[${group.title}]`, ...lines] : lines).join('\n');
   }
 

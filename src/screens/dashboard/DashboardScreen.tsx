@@ -5,14 +5,13 @@ import { Screen } from '../../components/ui/Screen';
 import { TabHeader } from '../../components/ui/ScreenHeader';
 import { ScreenScrollView } from '../../components/ui/ScreenScroll';
 import { UsageCards } from '../../components/usage/UsageCards';
-import { useRefetchActiveQueries } from '../../hooks/device/useRefetchActiveQueries';
-import { useLocale } from '../../i18n/LocaleContext';
+import { useTodayLabel } from '../../hooks/device/useTodayLabel';
+import { useRefetchActiveQueries } from '../../hooks/ui/useRefetchActiveQueries';
 
 export function DashboardScreen() {
   const { t } = useTranslation();
-  const { formatDate } = useLocale();
   const refetchActiveQueries = useRefetchActiveQueries();
-  const today = formatDate(Date.now(), { weekday: 'long', day: 'numeric', month: 'long' });
+  const today = useTodayLabel();
   return (
     <Screen header={<TabHeader title={t('dashboard.title')} subtitle={today} />}>
       <ScreenScrollView testID="dashboard" onRefresh={refetchActiveQueries}>

@@ -4,7 +4,7 @@ async function openDashboard({ openTab }) {
 
 async function showHardwareCards(preview) {
   await openDashboard(preview);
-  await preview.page.getByTestId('card-system').evaluate(card => {
+  await preview.page.getByTestId('card-cpu').evaluate(card => {
     card.scrollIntoView({ block: 'center' });
   });
 }

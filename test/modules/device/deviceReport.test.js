@@ -38,6 +38,14 @@ test('searchReport finds a section without rows by its title', () => {
   expect(searchReport(SECTIONS, 'gpu')).toEqual([{ title: 'GPU', groups: [] }]);
 });
 
+test('formatReport puts a value of two lines on one', () => {
+  const section = {
+    title: 'Sensors',
+    groups: [{ rows: [{ label: 'Light', value: 'AMS\n1 mA' }] }],
+  };
+  expect(formatReport('Report', [section], 'n/a')).toContain('Light: AMS · 1 mA');
+});
+
 test('formatReport lists every row and marks what is missing', () => {
   expect(formatReport('Report', SECTIONS, 'n/a').split('\n\n')).toEqual([
     'Report',

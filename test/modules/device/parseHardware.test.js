@@ -34,7 +34,10 @@ describe('parseBattery', () => {
     [{ temperature: 0 }, { temperatureCelsius: 0 }],
     [{ temperature: -55 }, { temperatureCelsius: -5.5 }],
     [{ temperature: INTEGER_MIN_VALUE }, { temperatureCelsius: null }],
-    [{ level: 51, scale: 255 }, { levelFraction: 0.2, isLow: false }],
+    [
+      { level: 51, scale: 255 },
+      { levelFraction: 0.2, isLow: false },
+    ],
     [{ level: 0 }, { levelFraction: 0, isLow: true }],
     [{ level: -1 }, { levelFraction: null, isLow: false }],
     [{ scale: 0 }, { levelFraction: null }],
@@ -77,7 +80,9 @@ describe('parseStorage', () => {
 
 describe('parseMemory', () => {
   test('used is the total of the device minus what is available', () => {
-    expect(parseMemory({ ...memory, totalBytes: 7.8e9, availableBytes: 3e9 }).usedBytes).toBe(4.8e9);
+    expect(parseMemory({ ...memory, totalBytes: 7.8e9, availableBytes: 3e9 }).usedBytes).toBe(
+      4.8e9,
+    );
   });
 
   test.each([12e9, 12 * 2 ** 30])('%d advertised bytes are marketed as 12 GB', advertisedBytes => {
@@ -110,7 +115,10 @@ describe('parseCpu', () => {
 describe('parseGpu', () => {
   test('the GL version splits into the API version and the driver', () => {
     const info = { ...gpu, openGlVersion: 'OpenGL ES 3.2 V@0615.73 (GIT@8f5499e)' };
-    expect(parseGpu(info)).toMatchObject({ openGlVersion: '3.2', driver: 'V@0615.73 (GIT@8f5499e)' });
+    expect(parseGpu(info)).toMatchObject({
+      openGlVersion: '3.2',
+      driver: 'V@0615.73 (GIT@8f5499e)',
+    });
   });
 
   test('the Vulkan version is unpacked', () => {

@@ -10,7 +10,12 @@ import {
   resumeApp,
 } from '../../support/renderApp';
 
-const LIVE_METHODS = ['getBatteryStatus', 'getCpuFrequencies', 'getMemoryStatus', 'getStorageStatus'];
+const LIVE_METHODS = [
+  'getBatteryStatus',
+  'getCpuFrequencies',
+  'getMemoryStatus',
+  'getStorageStatus',
+];
 
 /** The number of calls of each live method during the next 30 seconds. */
 async function countPolls({ monitor }) {

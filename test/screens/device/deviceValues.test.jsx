@@ -1,6 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { createSparseHardware } from '../../../dev/sampleData/createSparseHardware';
-import { getRowValue, getRowValues, getSection, openDeviceInfo } from '../../support/openDeviceInfo';
+import {
+  getRowValue,
+  getRowValues,
+  getSection,
+  openDeviceInfo,
+} from '../../support/openDeviceInfo';
 import { createPhone, openTab, pressElement, renderApp } from '../../support/renderApp';
 
 /** A phone whose hardware `source` reports `values` in place of the typical ones. */
@@ -76,7 +81,7 @@ test('a sensor row has the vendor, the range and the power', async () => {
   await openDeviceInfo(createPhone());
 
   expect(getRowValue('sensors', 'Accelerometer')).toBe(
-    'LSM6DSV · STMicro · Range 156.9 m/s² · 0.17 mA',
+    'LSM6DSV · STMicro\nRange 156.9 m/s² · 0.17 mA',
   );
 });
 

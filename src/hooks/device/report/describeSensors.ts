@@ -26,20 +26,14 @@ function summarizeSensor(sensor: Sensor, formatters: HardwareFormatters): Report
   const { t, formatPreciseQuantity } = formatters;
   const range = formatPreciseQuantity(sensor.maximumRange, sensor.unit);
   const power = formatPreciseQuantity(sensor.powerMilliamps, 'mA');
-  return {
-    label: getSensorTitle(sensor, formatters),
-    value: joinParts([
-      sensor.kind && sensor.name,
-      sensor.vendor,
-      range && t('device.sensors.rangeSummary', { range }),
-      power,
-    ]),
-    sensor,
-  };
+  const lines = [
+    joinParts([sensor.kind && sensor.name, sensor.vendor]),
+    joinParts([range && t('device.sensors.rangeSummary', { range }), power]),
+  ];
+  return { label: getSensorTitle(sensor, formatters), value: joinParts(lines, '\n'), sensor };
 }
 
 export function describeSensors(sensors: Sensor[], formatters: HardwareFormatters): ReportGroup[] {
-  const title = formatters.t('device.sensors.count', { count: sensors.length });
   const rows = sensors.map(sensor => summarizeSensor(sensor, formatters));
-  return rows.length > 0 ? [{ title, rows }] : [];
+  return rows.length > 0 ? [{ rows }] : [];
 }
