@@ -80,7 +80,8 @@ function recordDay(usage: FakeUsage, random: Random, dayStart: number, now: numb
   function recordUnlock(time: number, maxDurationMs: number, network: NetworkType) {
     const { packageName, maxMinutes, kBPerMinute } = random.pickItem(HABITS);
     const start = time + random.getInteger(2000, 9000);
-    const durationMs = random.getInteger(20_000, Math.min(maxMinutes * MINUTE_MS, maxDurationMs));
+    const limitMs = Math.min(maxMinutes * MINUTE_MS, maxDurationMs);
+    const durationMs = random.getInteger(Math.ceil(limitMs / 3), limitMs);
     const end = start + durationMs;
     if (end < now) {
       usage.recordActivity(LAUNCHER, time, start);

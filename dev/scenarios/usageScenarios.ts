@@ -30,10 +30,11 @@ export const USAGE_SCENARIOS: Scenario[] = [
     },
   },
   {
-    id: 'no-screen-time',
-    title: 'No screen time recorded',
+    id: 'no-usage',
+    title: 'No screen time or data recorded',
     setUp({ usage }) {
       usage.state.events = [];
+      usage.clearTraffic();
     },
   },
 ];

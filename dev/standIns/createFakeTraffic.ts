@@ -59,10 +59,14 @@ export function createFakeTraffic(packages: FakePackages) {
     records.push({ network: 'wifi', time: Date.now(), rxBytes: 0, txBytes: 0, ...record });
   }
 
+  function clearTraffic(): void {
+    records.length = 0;
+  }
+
   /** Gives `otherPackageName` the UID of `packageName`. */
   function shareUid(packageName: string, otherPackageName: string): void {
     uidsByPackageName.set(otherPackageName, getUid(packageName));
   }
 
-  return { readStats, recordTraffic, shareUid };
+  return { readStats, recordTraffic, clearTraffic, shareUid };
 }

@@ -24,7 +24,7 @@ interface FakeUsageState {
 export type FakeUsage = ReturnType<typeof createFakeUsage>;
 
 export function createFakeUsage(systemUi: FakeSystemUi, packages: FakePackages) {
-  const { readStats, recordTraffic, shareUid } = createFakeTraffic(packages);
+  const { readStats, recordTraffic, clearTraffic, shareUid } = createFakeTraffic(packages);
   const state: FakeUsageState = {
     hasAccess: true,
     hasSim: true,
@@ -88,5 +88,5 @@ export function createFakeUsage(systemUi: FakeSystemUi, packages: FakePackages) 
       ),
     listStorageUsage: packageNames => requireAccess(packageNames.flatMap(readStorageUsage)),
   };
-  return { state, bridge, recordActivity, recordScreenOff, recordTraffic, shareUid };
+  return { state, bridge, recordActivity, recordScreenOff, recordTraffic, clearTraffic, shareUid };
 }

@@ -16,6 +16,7 @@ import { EqualColumns } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { CardFallback } from './CardFallback';
 import { UsageAccessCard } from './UsageAccessCard';
+import { DATA_TILE, SCREEN_TIME_TILE } from './usageAppearance';
 
 /** One app's screen time and data, today and in the last 7 days. */
 export function AppUsageSection({ packageName }: { packageName: string }) {
@@ -38,11 +39,10 @@ function ScreenTimeTile(props: { state: UsageState<WeekScreenTime>; packageName:
   const { formatDuration } = useLocale();
   const navigation = useNavigation();
   const tileProps = {
-    icon: 'timer-outline',
-    tone: 'brand',
+    ...SCREEN_TIME_TILE,
     caption: t('usage.screenTime.title'),
     testID: 'screen-time-tile',
-  } as const;
+  };
 
   if (state.status !== 'granted') {
     return (
@@ -73,12 +73,7 @@ function DataTile({ state }: { state: UsageState<AppTraffic> }) {
   const { t } = useTranslation();
   const { formatBytes } = useLocale();
   return (
-    <MetricTile
-      icon="swap-vertical"
-      tone="informative"
-      caption={t('usage.data.caption')}
-      testID="data-tile"
-    >
+    <MetricTile {...DATA_TILE} caption={t('usage.data.caption')} testID="data-tile">
       {state.status === 'granted' ? (
         <>
           <TileFigures

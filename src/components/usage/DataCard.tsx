@@ -11,7 +11,7 @@ import { SkeletonBlock } from '../ui/Skeleton';
 import { Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { CardFallback } from './CardFallback';
-import { NETWORK_TONES } from './networkTones';
+import { NETWORK_TONES } from './usageAppearance';
 import { SplitMeter } from './SplitMeter';
 
 /** Today's mobile and Wi-Fi data. A network that cannot be read leaves the other one visible. */
@@ -24,9 +24,10 @@ export function DataCard(states: Record<NetworkType, UsageState<NetworkStats>>) 
   const allStates = [states.mobile, states.wifi];
   const unfailedStates = allStates.filter(state => state.status !== 'error');
   const cardState = combineUsageStates(unfailedStates.length > 0 ? unfailedStates : allStates);
+  const openDetail = () => navigation.navigate('DataUsage');
   if (cardState.status !== 'granted') {
     return (
-      <Card testID="data-card">
+      <Card testID="data-card" onPress={cardState.status === 'error' ? undefined : openDetail}>
         {caption}
         <CardFallback state={cardState} errorMessage={t('usage.data.failed')}>
           <SkeletonBlock height={14} />
@@ -48,7 +49,7 @@ export function DataCard(states: Record<NetworkType, UsageState<NetworkStats>>) 
     };
   });
   return (
-    <Card testID="data-card" onPress={() => navigation.navigate('DataUsage')}>
+    <Card testID="data-card" onPress={openDetail}>
       <Row isWrapping style={styles.header}>
         {caption}
         <Text variant="label">{formatBytes(sumBy(parts, part => part.value))}</Text>

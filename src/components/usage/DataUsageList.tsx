@@ -10,7 +10,7 @@ import { SectionHeader } from '../ui/SectionHeader';
 import { SummaryCard } from '../ui/SummaryCard';
 import { Text } from '../ui/Text';
 import { DataUsageRow } from './DataUsageRow';
-import { NETWORK_TONES } from './networkTones';
+import { NETWORK_TONES } from './usageAppearance';
 import { SplitMeter } from './SplitMeter';
 import { UsageList } from './UsageList';
 
@@ -36,7 +36,7 @@ export function DataUsageList({ stats, network, onRefresh, onShowWifi }: DataUsa
           title={t(`usage.data.${cause}.title`)}
           message={t(`usage.data.${cause}.message`)}
         >
-          {hasNoSim && <Button label={t('usage.data.noMobile.showWifi')} onPress={onShowWifi} />}
+          {network === 'mobile' && <Button label={t('usage.data.showWifi')} onPress={onShowWifi} />}
         </EmptyState>
       </ScreenScrollView>
     );

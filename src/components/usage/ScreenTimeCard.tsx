@@ -13,7 +13,12 @@ export function ScreenTimeCard({ state }: { state: UsageState<WeekScreenTime> })
   const { t } = useTranslation();
   const { formatDuration } = useLocale();
   const navigation = useNavigation();
-  const cardProps = { caption: t('usage.screenTime.today'), testID: 'screen-time-card' };
+  const cardProps = {
+    caption: t('usage.screenTime.today'),
+    testID: 'screen-time-card',
+    // A failed card contains the Retry button, so it is not a button itself.
+    onPress: state.status === 'error' ? undefined : () => navigation.navigate('ScreenTime'),
+  };
 
   if (state.status !== 'granted') {
     return (
@@ -29,7 +34,7 @@ export function ScreenTimeCard({ state }: { state: UsageState<WeekScreenTime> })
   const { totalMs, hours } = state.value.today;
   const total = <Text variant="figure">{formatDuration(totalMs)}</Text>;
   return (
-    <SummaryCard {...cardProps} onPress={() => navigation.navigate('ScreenTime')}>
+    <SummaryCard {...cardProps}>
       <HourlyChart hours={hours} height={64} heading={total} />
     </SummaryCard>
   );

@@ -2,6 +2,7 @@ import { isAccessDenied } from '../../hooks/usage/UsageState';
 import { useNetworkStats } from '../../hooks/usage/useNetworkStats';
 import { useScreenTime } from '../../hooks/usage/useScreenTime';
 import { DataCard } from './DataCard';
+import { LockedUsageTiles } from './LockedUsageTiles';
 import { ScreenTimeCard } from './ScreenTimeCard';
 import { UsageAccessCard } from './UsageAccessCard';
 
@@ -11,7 +12,12 @@ export function UsageCards() {
   const mobile = useNetworkStats('mobile', 1);
   const wifi = useNetworkStats('wifi', 1);
   if (isAccessDenied(screenTime, wifi)) {
-    return <UsageAccessCard />;
+    return (
+      <>
+        <UsageAccessCard />
+        <LockedUsageTiles />
+      </>
+    );
   }
   return (
     <>

@@ -5,6 +5,7 @@ import { useDayFormatter } from '../../hooks/usage/useDayFormatter';
 import { useLocale } from '../../i18n/LocaleContext';
 import type { DayScreenTime } from '../../modules/usage/screenTime';
 import { layout, spacing } from '../../theme';
+import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
 import { Column, Row } from '../ui/Stack';
 import { SummaryCard } from '../ui/SummaryCard';
@@ -34,11 +35,11 @@ export function WeekCard({ days, selectedDay, getDurationMs, onSelect }: WeekCar
 
   function renderStepButton(icon: 'chevron-left' | 'chevron-right', label: string, step: number) {
     const day = days[selectedIndex + step];
-    return (
-      <View style={styles.stepButton}>
-        {day && (
-          <IconButton isPlain icon={icon} label={label} onPress={() => onSelect(day.dayStart)} />
-        )}
+    return day ? (
+      <IconButton isPlain icon={icon} label={label} onPress={() => onSelect(day.dayStart)} />
+    ) : (
+      <View style={styles.disabledStep}>
+        <Icon name={icon} />
       </View>
     );
   }
@@ -92,7 +93,12 @@ const styles = StyleSheet.create({
   header: { justifyContent: 'space-between' },
   total: { flexShrink: 1 },
   stepButtons: { flexDirection: 'row', marginLeft: 'auto', marginRight: -spacing.lg },
-  stepButton: { width: layout.minTouchTarget },
+  disabledStep: {
+    width: layout.minTouchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+    opacity: 0.3,
+  },
   chart: { marginHorizontal: -spacing.xs },
   day: { flex: 1, paddingTop: CHART_HEIGHT + spacing.sm },
 });

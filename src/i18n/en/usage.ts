@@ -7,6 +7,7 @@ export const usage = {
     title: 'Grant usage access',
     message:
       'Android needs your permission before Kitscope can see how you use your apps. It all stays on this phone.',
+    needed: 'Needs usage access',
     openSettings: 'Open settings',
     help: 'Switch greyed out?',
     restricted: {
@@ -83,8 +84,8 @@ export const usage = {
     noMobile: {
       title: 'No mobile data',
       message: 'Android reports no mobile data, as on a phone without a SIM.',
-      showWifi: 'Show Wi-Fi',
     },
+    showWifi: 'Show Wi-Fi',
     failed: 'Couldn’t read data usage',
   },
   failedMessage: 'Android didn’t answer. Try again in a moment.',

@@ -9,6 +9,7 @@ export const usage: typeof english = {
     title: 'Concede el acceso de uso',
     message:
       'Android necesita tu permiso para que Kitscope vea cómo usas tus apps. Todo se queda en este teléfono.',
+    needed: 'Necesita el acceso de uso',
     openSettings: 'Abrir ajustes',
     help: '¿El interruptor está bloqueado?',
     restricted: {
@@ -87,8 +88,8 @@ export const usage: typeof english = {
     noMobile: {
       title: 'Sin datos móviles',
       message: 'Android no registra datos móviles, como ocurre en un teléfono sin SIM.',
-      showWifi: 'Ver Wi-Fi',
     },
+    showWifi: 'Ver Wi-Fi',
     failed: 'No se pudo leer el uso de datos',
   },
   failedMessage: 'Android no respondió. Vuelve a intentarlo en un momento.',

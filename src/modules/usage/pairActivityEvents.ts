@@ -24,8 +24,11 @@ export function pairActivityEvents(
 
   function getActivity({ packageName, className }: UsageEvent): ActivityState {
     const key = `${packageName}/${className}`;
-    const activity = activities.get(key) ?? { packageName, resumedAt: null, pendingStopCount: 0 };
-    activities.set(key, activity);
+    let activity = activities.get(key);
+    if (!activity) {
+      activity = { packageName, resumedAt: null, pendingStopCount: 0 };
+      activities.set(key, activity);
+    }
     return activity;
   }
 

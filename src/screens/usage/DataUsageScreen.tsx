@@ -1,17 +1,16 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { ChipGroup } from '../../components/ui/Chip';
+import { ChipGroup, ChipScroller } from '../../components/ui/Chip';
 import { Screen } from '../../components/ui/Screen';
 import { StackHeader } from '../../components/ui/ScreenHeader';
+import { Column } from '../../components/ui/Stack';
 import { DataUsageList } from '../../components/usage/DataUsageList';
+import { NetworkToggle } from '../../components/usage/NetworkToggle';
 import { UsageFallback } from '../../components/usage/UsageFallback';
 import { useNetworkStats } from '../../hooks/usage/useNetworkStats';
 import { useLocale } from '../../i18n/LocaleContext';
-import { NETWORK_TYPES } from '../../modules/usage/dataUsage';
 import { getRecentDaysRange } from '../../modules/usage/localDays';
 import type { NetworkType } from '../../services/bridge/usage';
-import { spacing } from '../../theme';
 
 const DAY_COUNTS = [1, 7, 30];
 
@@ -27,23 +26,20 @@ export function DataUsageScreen() {
     <>
       <StackHeader title={t('usage.data.title')} subtitle={period} />
       {state.status !== 'denied' && (
-        <View style={styles.pickers}>
-          <ChipGroup
-            label={t('usage.data.period')}
-            options={DAY_COUNTS.map(count => ({
-              value: count,
-              label: count === 1 ? t('common.today') : t('usage.data.dayCount', { count }),
-            }))}
-            value={dayCount}
-            onChange={setDayCount}
-          />
-          <ChipGroup
-            label={t('usage.data.network')}
-            options={NETWORK_TYPES.map(value => ({ value, label: t(`usage.data.${value}`) }))}
-            value={network}
-            onChange={setNetwork}
-          />
-        </View>
+        <Column gap="xs">
+          <NetworkToggle value={network} onChange={setNetwork} />
+          <ChipScroller>
+            <ChipGroup
+              label={t('usage.data.period')}
+              options={DAY_COUNTS.map(count => ({
+                value: count,
+                label: count === 1 ? t('common.today') : t('usage.data.dayCount', { count }),
+              }))}
+              value={dayCount}
+              onChange={setDayCount}
+            />
+          </ChipScroller>
+        </Column>
       )}
     </>
   );
@@ -75,12 +71,3 @@ function usePeriodLabel(dayCount: number): string {
   const start = formatDay(getRecentDaysRange(now, dayCount).from);
   return dayCount === 1 ? start : t('usage.timeRange', { start, end: formatDay(now) });
 }
-
-const styles = StyleSheet.create({
-  pickers: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    columnGap: spacing.md,
-  },
-});

@@ -1,6 +1,6 @@
 import { screen, within } from '@testing-library/react-native';
 import { OWN_PACKAGE_NAME } from '../../../dev/standIns/createFakePackages';
-import { advanceTime, openTab, pressButton } from '../../support/renderApp';
+import { advanceTime, chooseSystemOption, openTab, pressButton } from '../../support/renderApp';
 import { createUsagePhone, getTime, listTexts, NOTES, openDashboard } from '../../support/usage';
 
 function createPhoneWithUsage() {
@@ -56,6 +56,18 @@ test('the cards stop polling when another tab is shown', async () => {
   await advanceTime(120_000);
 
   expect(listCalls()).toEqual(callsBefore);
+});
+
+test('the cards replace the grant card after access is granted', async () => {
+  const phone = createPhoneWithUsage();
+  phone.usage.state.hasAccess = false;
+  await openDashboard(phone);
+
+  await pressButton('Open settings');
+  await chooseSystemOption(phone, 'Allow');
+
+  expect(screen.getByText('3h 42m')).toBeOnTheScreen();
+  expect(screen.getByText('1.46 GB')).toBeOnTheScreen();
 });
 
 test('the help for restricted settings opens the system page of Kitscope', async () => {

@@ -3,110 +3,132 @@ import {
   openDataUsage,
   openScreenTime,
   restartInEvening,
-  resumeAfter,
   selectDay,
 } from '../support/usageSteps';
 
-/** An `open` function that runs `steps` in order. */
-function chainSteps(...steps) {
-  return async preview => {
+/** The state `name` of `scenario`, which `steps` reach in order. */
+function createState(name, scenario, ...steps) {
+  async function open(preview) {
     for (const runStep of steps) {
       await runStep(preview);
     }
-  };
+  }
+  return { name, scenario, open };
 }
 
 const pickDay = dayIndex => preview => selectDay(preview, dayIndex);
 const pickRadio = (key, values) => preview => preview.pressRole('radio', preview.t(key, values));
+const pressMessage = key => preview => preview.pressText(preview.t(key));
+const waitForMessage = key => preview => preview.waitForText(preview.t(key));
 const openRow = label => preview => preview.pressText(label);
-const tapHourBar = ({ page }) => page.getByTestId('hour-bar-19').last().click();
 
-const revokeAccess = preview =>
-  resumeAfter(preview, () => void (window.phone.usage.state.hasAccess = false));
-const failReads = preview =>
-  resumeAfter(preview, () => {
-    window.phone.monitor.failingMethods = new Set(['usageEvents', 'networkStats']);
+const showDashboard = ({ openTab }) => openTab('Dashboard');
+const tapHourBar = ({ page }) => page.getByTestId('hour-bar-19').last().click();
+const pressScreenTimeTile = ({ page }) => page.getByTestId('screen-time-tile').click();
+const pressScreenTimeCard = pressMessage('usage.screenTime.today');
+const pressDataCard = pressMessage('usage.data.today');
+const waitForDataRows = waitForMessage('usage.data.byApp');
+const waitForToday = ({ t, page }) =>
+  page.getByText(t('usage.today'), { exact: true }).nth(1).waitFor();
+
+/** Makes the usage reads fail from now on, and resumes the app so that it reads again. */
+async function failReads({ t, page, getByRole }) {
+  await page.evaluate(() => {
+    const { monitor, systemUi } = window.phone;
+    monitor.failingMethods = new Set(['usageEvents', 'networkStats']);
+    systemUi.leaveApp();
+    systemUi.returnToApp();
   });
-const stallReads = ({ page }) =>
-  page.evaluate(() => {
+  await getByRole('button', t('common.retry')).waitFor();
+}
+
+async function stallReads({ page }) {
+  await page.evaluate(() => {
     window.phone.monitor.stalledMethods = new Set(['usageEvents', 'networkStats']);
   });
+}
 
 async function scrollToEnd({ page }) {
   await page.getByTestId('data-usage-row').first().hover();
   await page.mouse.wheel(0, 5000);
 }
 
-const openAppDetail = openRow('Atlas Maps');
-const openSessions = chainSteps(openScreenTime, openRow('Reel'));
-
 export const USAGE_STATES = [
-  { name: 'usage-cards-hour', open: chainSteps(openDashboard, tapHourBar) },
-  { name: 'usage-cards-no-sim', scenario: 'no-sim', open: openDashboard },
-  { name: 'usage-cards-failed', open: chainSteps(openDashboard, failReads) },
-  {
-    name: 'usage-cards-loading',
-    open: chainSteps(stallReads, ({ openTab }) => openTab('Dashboard')),
-  },
-  { name: 'usage-cards-denied', scenario: 'usage-denied', open: openDashboard },
-  {
-    name: 'usage-access-help',
-    scenario: 'usage-denied',
-    open: chainSteps(openDashboard, ({ t, pressButton }) => pressButton(t('usage.access.help'))),
-  },
-  { name: 'usage-tiles', open: chainSteps(restartInEvening, openAppDetail) },
-  { name: 'usage-tiles-loading', open: chainSteps(stallReads, openAppDetail) },
-  { name: 'usage-tiles-failed', open: chainSteps(openAppDetail, failReads) },
-  { name: 'usage-tiles-denied', scenario: 'usage-denied', open: openAppDetail },
+  createState('usage-cards-hour', 'typical', openDashboard, tapHourBar),
+  createState('usage-cards-no-sim', 'no-sim', openDashboard, tapHourBar),
+  createState('usage-cards-loading', 'typical', stallReads, showDashboard),
+  createState('usage-cards-failed', 'typical', showDashboard, failReads),
+  createState(
+    'usage-cards-denied',
+    'usage-denied',
+    showDashboard,
+    waitForMessage('usage.access.title'),
+  ),
+  createState(
+    'usage-access-help',
+    'usage-denied',
+    showDashboard,
+    pressMessage('usage.access.help'),
+  ),
 
-  { name: 'screen-time', open: openScreenTime },
-  { name: 'screen-time-earlier-day', open: chainSteps(openScreenTime, pickDay(4), tapHourBar) },
-  {
-    name: 'screen-time-expired-day',
-    scenario: 'short-retention',
-    open: chainSteps(openScreenTime, pickDay(1)),
-  },
-  {
-    name: 'screen-time-partial-day',
-    scenario: 'short-retention',
-    open: chainSteps(openScreenTime, pickDay(3)),
-  },
-  { name: 'screen-time-empty', scenario: 'no-screen-time', open: openScreenTime },
-  { name: 'screen-time-denied', open: chainSteps(openScreenTime, revokeAccess) },
-  { name: 'screen-time-failed', open: chainSteps(openScreenTime, failReads) },
+  createState('usage-tiles', 'typical', restartInEvening, openRow('Atlas Maps'), waitForToday),
+  createState('usage-tiles-loading', 'typical', stallReads, openRow('Atlas Maps')),
+  createState('usage-tiles-failed', 'typical', openRow('Atlas Maps'), failReads),
+  createState(
+    'usage-tiles-denied',
+    'usage-denied',
+    openRow('Atlas Maps'),
+    waitForMessage('usage.access.title'),
+  ),
 
-  { name: 'sessions', open: openSessions },
-  {
-    name: 'sessions-empty',
-    open: chainSteps(openRow('Bramble Recipes'), ({ t, getByText }) =>
-      getByText(
-        t('usage.lastDays', { value: t('common.minutes', { minutes: 0 }), count: 7 }),
-      ).click(),
-    ),
-  },
+  createState('screen-time', 'typical', openScreenTime),
+  createState('screen-time-earlier-day', 'typical', openScreenTime, pickDay(4), tapHourBar),
+  createState('screen-time-expired-day', 'short-retention', openScreenTime, pickDay(1)),
+  createState('screen-time-partial-day', 'short-retention', openScreenTime, pickDay(3)),
+  createState('screen-time-empty', 'no-usage', openScreenTime),
+  createState('screen-time-loading', 'typical', stallReads, showDashboard, pressScreenTimeCard),
+  createState('screen-time-failed', 'typical', showDashboard, pressScreenTimeCard, failReads),
+  createState(
+    'screen-time-denied',
+    'usage-denied',
+    showDashboard,
+    pressMessage('usage.screenTime.title'),
+  ),
 
-  { name: 'data-usage', open: openDataUsage },
-  {
-    name: 'data-usage-mobile-month',
-    open: chainSteps(
-      openDataUsage,
-      pickRadio('usage.data.mobile'),
-      pickRadio('usage.data.dayCount', { count: 30 }),
-    ),
-  },
-  {
-    name: 'data-usage-named-rows',
-    open: chainSteps(openDataUsage, pickRadio('usage.data.dayCount', { count: 7 }), scrollToEnd),
-  },
-  {
-    name: 'data-usage-no-sim',
-    scenario: 'no-sim',
-    open: chainSteps(openDataUsage, pickRadio('usage.data.mobile')),
-  },
-  {
-    name: 'data-usage-loading',
-    open: chainSteps(openDataUsage, stallReads, pickRadio('usage.data.dayCount', { count: 7 })),
-  },
-  { name: 'data-usage-denied', open: chainSteps(openDataUsage, revokeAccess) },
-  { name: 'data-usage-failed', open: chainSteps(openDataUsage, failReads) },
+  createState('sessions', 'typical', openScreenTime, openRow('Reel')),
+  createState(
+    'sessions-empty',
+    'no-usage',
+    openRow('Atlas Maps'),
+    waitForToday,
+    pressScreenTimeTile,
+  ),
+
+  createState('data-usage', 'typical', openDataUsage),
+  createState(
+    'data-usage-mobile-month',
+    'typical',
+    openDataUsage,
+    pickRadio('usage.data.mobile'),
+    pickRadio('usage.data.dayCount', { count: 30 }),
+    waitForDataRows,
+  ),
+  createState('data-usage-named-rows', 'typical', openDataUsage, scrollToEnd),
+  createState(
+    'data-usage-no-sim',
+    'no-sim',
+    openDataUsage,
+    pickRadio('usage.data.mobile'),
+    waitForMessage('usage.data.noMobile.title'),
+  ),
+  createState(
+    'data-usage-empty',
+    'no-usage',
+    showDashboard,
+    pressDataCard,
+    waitForMessage('usage.data.empty.title'),
+  ),
+  createState('data-usage-loading', 'typical', stallReads, showDashboard, pressDataCard),
+  createState('data-usage-failed', 'typical', showDashboard, pressDataCard, failReads),
+  createState('data-usage-denied', 'usage-denied', showDashboard, pressMessage('usage.data.title')),
 ];

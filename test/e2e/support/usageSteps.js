@@ -13,28 +13,19 @@ export async function openDashboard(preview) {
   await preview.openTab('Dashboard');
 }
 
-async function openCard(preview, testId, caption) {
-  await openDashboard(preview);
-  await preview.page.getByTestId(testId).and(preview.page.getByRole('button')).waitFor();
-  await preview.pressText(caption);
-}
-
 export async function openScreenTime(preview) {
-  await openCard(preview, 'screen-time-card', preview.t('usage.screenTime.today'));
+  await openDashboard(preview);
+  await preview.pressText(preview.t('usage.screenTime.today'));
+  await preview.waitForText(preview.t('usage.screenTime.total'));
 }
 
 export async function openDataUsage(preview) {
-  await openCard(preview, 'data-card', preview.t('usage.data.today'));
+  await openDashboard(preview);
+  await preview.pressText(preview.t('usage.data.today'));
+  await preview.waitForText(preview.t('usage.data.byApp'));
 }
 
 /** `dayIndex` is 0 for the oldest day and 6 for today. */
 export async function selectDay({ t, getByRole }, dayIndex) {
   await getByRole('radiogroup', t('usage.screenTime.day')).getByRole('radio').nth(dayIndex).click();
-}
-
-/** Leaves the app, runs `changePhone` in the page, and returns. */
-export async function resumeAfter({ page }, changePhone) {
-  await page.evaluate(() => window.phone.systemUi.leaveApp());
-  await page.evaluate(changePhone);
-  await page.evaluate(() => window.phone.systemUi.returnToApp());
 }
