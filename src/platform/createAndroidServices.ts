@@ -6,11 +6,11 @@ import { backButton } from './backButton';
 import { createConnectivity } from './createConnectivity';
 import { createDeviceBridge } from './createDeviceBridge';
 import { createFileSystem } from './createFileSystem';
+import { createShareSheet } from './createShareSheet';
 import { createStorage } from './createStorage';
 import { documentPicker } from './documentPicker';
 import { incomingFiles } from './incomingFiles';
 import NativeDeviceBridge from './NativeDeviceBridge';
-import { shareSheet } from './shareSheet';
 import { systemInfo } from './systemInfo';
 
 /** `archiver`, `documentPicker` and `shareSheet` load their libraries on first use. */
@@ -25,7 +25,7 @@ export function createAndroidServices(): Omit<Services, 'storeVersionSource'> {
     documentPicker,
     fileSystem: createFileSystem(NativeDeviceBridge),
     incomingFiles,
-    shareSheet,
+    shareSheet: createShareSheet(appLifecycle),
     storage: createStorage(),
     systemInfo,
   };
