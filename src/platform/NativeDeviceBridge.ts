@@ -19,6 +19,7 @@ export interface Spec extends TurboModule {
 
   hasUsageAccess(): Promise<string>;
   openUsageSettings(): Promise<void>;
+  /** The granted value is a `UsageEventTable`. */
   usageEvents(from: number, to: number): Promise<string>;
   networkStats(from: number, to: number, networkType: string): Promise<string>;
   listLastUsedTimes(): Promise<string>;
@@ -43,7 +44,7 @@ export interface Spec extends TurboModule {
   renameFile(sourcePath: string, destinationPath: string): Promise<void>;
   getFreeSpace(directoryPath: string): Promise<string>;
   getDocumentInfo(uri: string): Promise<string>;
-  /** Resolves when the document does not exist. */
+  /** Resolves when the provider reports the document absent. Rejects when the grant is revoked. */
   deleteDocument(uri: string): Promise<void>;
   listArchiveEntries(archivePath: string, maxEntryCount: number): Promise<string>;
   extractArchiveEntry(

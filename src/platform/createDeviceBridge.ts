@@ -1,9 +1,11 @@
 import { Linking, PermissionsAndroid, type Permission } from 'react-native';
 import type { PackageListAccess } from '../services/bridge/packages';
+import type { UsageEvent, UsageResult } from '../services/bridge/usage';
 import type { DeviceBridge } from '../services/DeviceBridge';
 import { createPackageSubscriber, createSensorSubscriber } from './bridgeSubscriptions';
 import type { Spec } from './NativeDeviceBridge';
 import { throwFileError } from './toFileError';
+import { expandUsageEvents, type UsageEventTable } from './usageEventTable';
 
 // React Native's type lists only the permissions of stock Android.
 const GET_INSTALLED_APPS = 'com.android.permission.GET_INSTALLED_APPS' as Permission;
@@ -15,6 +17,13 @@ async function parseResult<Result>(json: Promise<string>): Promise<Result> {
 
 function parseFileResult<Result>(json: Promise<string>): Promise<Result> {
   return parseResult<Result>(json).catch(throwFileError);
+}
+
+async function parseUsageEvents(json: Promise<string>): Promise<UsageResult<UsageEvent[]>> {
+  const result = await parseResult<UsageResult<UsageEventTable>>(json);
+  return result.status === 'granted'
+    ? { status: 'granted', value: expandUsageEvents(result.value) }
+    : result;
 }
 
 async function requestPackageListAccess(nativeBridge: Spec): Promise<void> {
@@ -42,7 +51,7 @@ export function createDeviceBridge(nativeBridge: Spec): DeviceBridge {
 
     hasUsageAccess: () => parseResult(nativeBridge.hasUsageAccess()),
     openUsageSettings: () => nativeBridge.openUsageSettings(),
-    usageEvents: (from, to) => parseResult(nativeBridge.usageEvents(from, to)),
+    usageEvents: (from, to) => parseUsageEvents(nativeBridge.usageEvents(from, to)),
     networkStats: ({ from, to }, type) => parseResult(nativeBridge.networkStats(from, to, type)),
     listLastUsedTimes: () => parseResult(nativeBridge.listLastUsedTimes()),
     listStorageUsage: packageNames => parseResult(nativeBridge.listStorageUsage(packageNames)),

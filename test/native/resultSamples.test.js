@@ -11,9 +11,13 @@ const SAMPLE_NAMES = readdirSync(SAMPLE_DIRECTORY).map(name => path.basename(nam
 
 const RESULT_TYPES_SOURCE = `
   import type { SensorReading } from '../../src/platform/bridgeSubscriptions';
+  import type { UsageEventTable } from '../../src/platform/usageEventTable';
+  import type { UsageResult } from '../../src/services/bridge/usage';
   import type { DeviceBridge } from '../../src/services/DeviceBridge';
-  type Results = { [Name in keyof DeviceBridge]: Awaited<ReturnType<DeviceBridge[Name]>> } & {
+  type MethodResults = { [Name in keyof DeviceBridge]: Awaited<ReturnType<DeviceBridge[Name]>> };
+  type Results = Omit<MethodResults, 'usageEvents'> & {
     onSensorReading: SensorReading;
+    usageEvents: UsageResult<UsageEventTable>;
   };
 `;
 

@@ -7,6 +7,29 @@ test('parses the JSON of a result', async () => {
   await expect(bridge.getCpuFrequencies()).resolves.toEqual([1800000, null]);
 });
 
+test('usageEvents expands the table into events', async () => {
+  const resumed = { type: 'resumed', packageName: 'com.example.notes', className: 'Main' };
+  const screenOff = { type: 'screenOff', packageName: 'android', className: null };
+  const value = { kinds: [resumed, screenOff], timestamps: [10, 20, 30], kindIndexes: [0, 1, 0] };
+  const json = JSON.stringify({ status: 'granted', value });
+  const bridge = createDeviceBridge({ usageEvents: async () => json });
+
+  await expect(bridge.usageEvents(0, 40)).resolves.toEqual({
+    status: 'granted',
+    value: [
+      { timestamp: 10, ...resumed },
+      { timestamp: 20, ...screenOff },
+      { timestamp: 30, ...resumed },
+    ],
+  });
+});
+
+test('usageEvents passes a denied result through', async () => {
+  const bridge = createDeviceBridge({ usageEvents: async () => '{"status":"denied"}' });
+
+  await expect(bridge.usageEvents(0, 40)).resolves.toEqual({ status: 'denied' });
+});
+
 test.each([
   'hashFile',
   'syncFile',
