@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { isAccessDenied, type UsageState } from '../../hooks/usage/UsageState';
 import { type AppTraffic, useAppTraffic } from '../../hooks/usage/useAppTraffic';
 import { useScreenTime } from '../../hooks/usage/useScreenTime';
@@ -12,7 +13,7 @@ import {
 import { sumBy } from '../../utils/sumBy';
 import { MetricTile } from '../ui/MetricTile';
 import { SkeletonBlock } from '../ui/Skeleton';
-import { EqualColumns } from '../ui/Stack';
+import { EqualColumns, Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { CardFallback } from './CardFallback';
 import { UsageAccessCard } from './UsageAccessCard';
@@ -97,9 +98,10 @@ function TileFigures(props: { todayValue: string; periodValue: string; dayCount:
   const { t } = useTranslation();
   return (
     <>
-      <Text variant="title">
-        {todayValue} <Text variant="detail">{t('usage.today')}</Text>
-      </Text>
+      <Row isWrapping style={styles.figure}>
+        <Text variant="title">{todayValue}</Text>
+        <Text variant="detail">{t('usage.today')}</Text>
+      </Row>
       <Text variant="detail">{t('usage.lastDays', { value: periodValue, count: dayCount })}</Text>
     </>
   );
@@ -113,3 +115,5 @@ function TileFallback(props: { state: UsageState<unknown>; errorMessage: string 
     </CardFallback>
   );
 }
+
+const styles = StyleSheet.create({ figure: { alignItems: 'baseline', rowGap: 0 } });

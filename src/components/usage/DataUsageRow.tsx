@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useAppsByName } from '../../hooks/apps/useAppList';
+import { useLayout } from '../../hooks/ui/useLayout';
 import { useLocale } from '../../i18n/LocaleContext';
 import type { TrafficRow } from '../../modules/usage/dataUsage';
 import type { Tone } from '../../theme';
@@ -28,6 +29,7 @@ export function DataUsageRow({ row, maxBytes, tone }: DataUsageRowProps) {
   const { owner, packageNames, totalBytes, byteCounts } = row;
   const { t } = useTranslation();
   const { formatBytes } = useLocale();
+  const { isStacked } = useLayout();
   const navigation = useNavigation();
   const appsByName = useAppsByName();
 
@@ -38,7 +40,7 @@ export function DataUsageRow({ row, maxBytes, tone }: DataUsageRowProps) {
   if (byteCounts) {
     const received = t('usage.data.received', { size: formatBytes(byteCounts.rxBytes) });
     const sent = t('usage.data.sent', { size: formatBytes(byteCounts.txBytes) });
-    details.push(`${received} · ${sent}`);
+    details.push(...(isStacked ? [received, sent] : [`${received} · ${sent}`]));
   } else {
     details.push(t('usage.data.remainderDetail'));
   }

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useLayout } from '../../hooks/ui/useLayout';
 import { spacing, type Tone } from '../../theme';
 import { ListRow } from '../ui/ListRow';
 import { Meter } from '../ui/Meter';
@@ -19,8 +20,11 @@ interface RankedRowProps {
 }
 
 export function RankedRow({ value, fraction, tone, details = [], ...rowProps }: RankedRowProps) {
+  const { isStacked } = useLayout();
+  const valueText = <Text variant="value">{value}</Text>;
   return (
-    <ListRow {...rowProps} accessory={<Text variant="value">{value}</Text>}>
+    <ListRow {...rowProps} accessory={!isStacked && valueText}>
+      {isStacked && valueText}
       <View style={styles.meter}>
         <Meter segments={[{ fraction, tone }]} />
       </View>

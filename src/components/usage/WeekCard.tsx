@@ -7,7 +7,7 @@ import type { DayScreenTime } from '../../modules/usage/screenTime';
 import { layout, spacing } from '../../theme';
 import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
-import { Column, Row } from '../ui/Stack';
+import { Column } from '../ui/Stack';
 import { SummaryCard } from '../ui/SummaryCard';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
@@ -46,18 +46,16 @@ export function WeekCard({ days, selectedDay, getDurationMs, onSelect }: WeekCar
 
   return (
     <SummaryCard>
-      <Row isWrapping style={styles.header}>
-        <Column gap="sm" accessible aria-live="polite" style={styles.total}>
-          <Text variant="caption">{t('usage.screenTime.total')}</Text>
-          <Text variant="figure" tone={selectedDay.isRetained ? 'strong' : 'subtle'}>
-            {formatValue(selectedDay)}
-          </Text>
-        </Column>
-        <View style={styles.stepButtons}>
-          {renderStepButton('chevron-left', t('usage.screenTime.previousDay'), -1)}
-          {renderStepButton('chevron-right', t('usage.screenTime.nextDay'), 1)}
-        </View>
-      </Row>
+      <Column gap="sm" accessible aria-live="polite">
+        <Text variant="caption">{t('usage.screenTime.total')}</Text>
+        <Text variant="figure" tone={selectedDay.isRetained ? 'strong' : 'subtle'}>
+          {formatValue(selectedDay)}
+        </Text>
+      </Column>
+      <View style={styles.stepButtons}>
+        {renderStepButton('chevron-left', t('usage.screenTime.previousDay'), -1)}
+        {renderStepButton('chevron-right', t('usage.screenTime.nextDay'), 1)}
+      </View>
       <View role="radiogroup" aria-label={t('usage.screenTime.day')} style={styles.chart}>
         <BarChart
           values={days.map(day => (day.isRetained ? getDurationMs(day) : null))}
@@ -90,9 +88,7 @@ export function WeekCard({ days, selectedDay, getDurationMs, onSelect }: WeekCar
 }
 
 const styles = StyleSheet.create({
-  header: { justifyContent: 'space-between' },
-  total: { flexShrink: 1 },
-  stepButtons: { flexDirection: 'row', marginLeft: 'auto', marginRight: -spacing.lg },
+  stepButtons: { position: 'absolute', top: spacing.xs, right: spacing.xs, flexDirection: 'row' },
   disabledStep: {
     width: layout.minTouchTarget,
     alignItems: 'center',

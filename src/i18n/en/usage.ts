@@ -70,7 +70,7 @@ export const usage = {
     includesOtherApps: 'Includes apps that Android counts with this one',
     owner: {
       system: 'Android system',
-      hotspot: 'Hotspot and tethering',
+      hotspot: 'Hotspot',
       removed: 'Removed apps',
       otherProfiles: 'Other users and profiles',
       remainder: 'Other traffic',

@@ -62,11 +62,11 @@ export function DataUsageScreen() {
   );
 }
 
-/** "10 January", or "4 January – 10 January". */
+/** "10 Jan", or "4 Jan – 10 Jan". */
 function usePeriodLabel(dayCount: number): string {
   const { t } = useTranslation();
   const { formatDate } = useLocale();
-  const formatDay = (time: number) => formatDate(time, { day: 'numeric', month: 'long' });
+  const formatDay = (time: number) => formatDate(time, { day: 'numeric', month: 'short' });
   const now = Date.now();
   const start = formatDay(getRecentDaysRange(now, dayCount).from);
   return dayCount === 1 ? start : t('usage.timeRange', { start, end: formatDay(now) });

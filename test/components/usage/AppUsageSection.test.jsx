@@ -21,8 +21,10 @@ async function openAppDetail(phone) {
 test('the tiles show screen time and data for today and 7 days', async () => {
   await openAppDetail(createPhoneWithUsage());
 
-  expect(screen.getByTestId('screen-time-tile')).toHaveTextContent(/42m today1h 42m in 7 days$/);
-  expect(screen.getByTestId('data-tile')).toHaveTextContent(/38 MB today412 MB in 7 days$/);
+  expect(listTexts('screen-time-tile')).toEqual([
+    ['Screen time', '42m', 'today', '1h 42m in 7 days'],
+  ]);
+  expect(listTexts('data-tile')).toEqual([['Data', '38 MB', 'today', '412 MB in 7 days']]);
 });
 
 test('the screen time tile counts only the days that Android holds', async () => {
@@ -49,7 +51,7 @@ test('the data tile says when it includes the other apps of a shared UID', async
 
   await openAppDetail(phone);
 
-  expect(screen.getByTestId('data-tile')).toHaveTextContent(/39 MB today.*Includes apps/);
+  expect(screen.getByTestId('data-tile')).toHaveTextContent(/39 MB.*Includes apps/);
 });
 
 test('the tiles replace the grant card after access is granted', async () => {

@@ -51,7 +51,7 @@ test('hotspot, removed apps, system and the remainder have named rows', async ()
   await openDataUsage(phone);
 
   expect(listTotals()).toEqual([
-    ['Hotspot and tethering', '4 MB'],
+    ['Hotspot', '4 MB'],
     ['Removed apps', '3 MB'],
     ['Android system', '2 MB'],
     ['Other traffic', '1 MB'],
