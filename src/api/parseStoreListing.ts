@@ -7,6 +7,9 @@ const DATA_START = 'data:';
 const DATA_END = ', sideChannel:';
 const BLOCK_END = '</script';
 
+/** The record usually lies after this fraction of the page, so that part is searched first. */
+const TAIL_START_FRACTION = 0.85;
+
 const RECORD_PATH = [1, 2];
 const FIELD_PATHS = {
   packageName: [77, 0],
@@ -33,10 +36,11 @@ function readPath(root: unknown, path: number[]): unknown {
   return path.reduce(readElement, root);
 }
 
-/** Returns undefined when the block at `blockIndex` is truncated or does not hold JSON. */
-function parseBlock(html: string, blockIndex: number): unknown {
+/** Returns undefined when no complete block of JSON surrounds `index`. */
+function parseEnclosingBlock(html: string, index: number): unknown {
+  const blockIndex = html.lastIndexOf(BLOCK_START, index);
   const endIndex = html.indexOf(BLOCK_END, blockIndex);
-  if (endIndex === -1) {
+  if (blockIndex === -1 || endIndex < index) {
     return undefined;
   }
   const block = html.slice(blockIndex, endIndex);
@@ -51,23 +55,18 @@ function parseBlock(html: string, blockIndex: number): unknown {
   }
 }
 
-/** Searches backwards, because the record lies near the end, and parses only candidate blocks. */
-function findRecord(html: string, packageName: string): unknown {
+/** Parses only the blocks after `startIndex` that hold `packageName` as the record's field does. */
+function findRecord(html: string, packageName: string, startIndex: number): unknown {
   const packageNameField = `["${packageName}"`;
-  let searchIndex = html.length;
-  while (searchIndex > 0) {
-    const fieldIndex = html.lastIndexOf(packageNameField, searchIndex);
-    const blockIndex = fieldIndex === -1 ? -1 : html.lastIndexOf(BLOCK_START, fieldIndex);
-    if (blockIndex === -1) {
-      break;
-    }
-    const record = readPath(parseBlock(html, blockIndex), RECORD_PATH);
+  let fieldIndex = html.indexOf(packageNameField, startIndex);
+  while (fieldIndex !== -1) {
+    const record = readPath(parseEnclosingBlock(html, fieldIndex), RECORD_PATH);
     if (readPath(record, FIELD_PATHS.packageName) === packageName) {
       return record;
     }
-    searchIndex = blockIndex;
+    fieldIndex = html.indexOf(packageNameField, fieldIndex + 1);
   }
-  throw new Error(`The page holds no record for packageName "${packageName}"`);
+  return undefined;
 }
 
 /**
@@ -75,7 +74,11 @@ function findRecord(html: string, packageName: string): unknown {
  * on the same page carry other version numbers. Throws when the layout is not recognised.
  */
 export function parseStoreListing(html: string, packageName: string): ParsedListing {
-  const record = findRecord(html, packageName);
+  const tailIndex = Math.floor(html.length * TAIL_START_FRACTION);
+  const record = findRecord(html, packageName, tailIndex) ?? findRecord(html, packageName, 0);
+  if (!record) {
+    throw new Error(`The page holds no record for packageName "${packageName}"`);
+  }
   const version = readPath(record, FIELD_PATHS.version) ?? '';
   if (typeof version !== 'string') {
     throw new Error(`The version of packageName "${packageName}" has type ${typeof version}`);

@@ -34,8 +34,13 @@ test('the record is found under any key', () => {
   expect(parsePage({ key: 12, version: '2.4.1' }).version).toBe('2.4.1');
 });
 
-test('later blocks that name the package or hold another app are passed over', () => {
+test('the record is found near the end of a full-size page', () => {
+  expect(parsePage({ isFullSize: true, version: '2.4.1' }).version).toBe('2.4.1');
+});
+
+test('other blocks that name the package or hold another app are passed over', () => {
   const html = [
+    createDataBlock(4, [[packageName], '6.0']),
     createRecordBlock({ packageName, version: '2.4.1' }),
     createDataBlock(6, [[packageName], '7.0']),
     createRecordBlock({ packageName: `${packageName}.pro`, version: '9.0' }),

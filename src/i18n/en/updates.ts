@@ -5,8 +5,8 @@ export const updates = {
   checkAll: 'Check all',
   retryFailed_one: 'Retry {{count, number}} failed',
   retryFailed_other: 'Retry {{count, number}} failed',
-  checkRemaining_one: 'Check the last app',
-  checkRemaining_other: 'Check the other {{count, number}}',
+  checkRemaining_one: 'Check the remaining app',
+  checkRemaining_other: 'Check the remaining {{count, number}}',
   offline: 'No connection — connect to check for updates',
   summary: {
     ready: 'Ready',
@@ -26,7 +26,7 @@ export const updates = {
   stopped: {
     cancelled: {
       title: 'Check cancelled',
-      message: 'The next check starts with the apps that are left.',
+      message: 'The results so far are saved.',
     },
     interrupted: {
       title: 'The check didn’t finish',

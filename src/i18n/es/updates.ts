@@ -28,7 +28,7 @@ export const updates: typeof english = {
   stopped: {
     cancelled: {
       title: 'Revisión cancelada',
-      message: 'La próxima empezará por las apps que faltan.',
+      message: 'Los resultados obtenidos están guardados.',
     },
     interrupted: {
       title: 'La revisión no terminó',

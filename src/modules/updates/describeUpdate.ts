@@ -1,4 +1,5 @@
 import type { AppSummary } from '../apps/AppSummary';
+import type { UpdateStatus } from './getUpdateStatus';
 import {
   type CheckReason,
   compareWithStore,
@@ -29,6 +30,19 @@ export function isInUpdateScope(app: AppSummary, includesSystemApps: boolean): b
   return includesSystemApps || !app.isSystem;
 }
 
+/** Each new result describes every app again, so the comparisons of the other checks are reused. */
+const comparisons = new WeakMap<UpdateCheck, { app: AppSummary; status: UpdateStatus }>();
+
+function getCurrentStatus(app: AppSummary, check: UpdateCheck): UpdateStatus {
+  const comparison = comparisons.get(check);
+  if (comparison?.app === app) {
+    return comparison.status;
+  }
+  const status = compareWithStore(app, check.storeVersion);
+  comparisons.set(check, { app, status });
+  return status;
+}
+
 function describeUnknown(app: AppSummary, check: UpdateCheck): UpdateDescription {
   const { reason, listingUpdatedAt } = check;
   const isListingNewer = reason === 'varies' && (listingUpdatedAt ?? 0) > app.updatedAt;
@@ -51,7 +65,7 @@ export function describeUpdate(app: AppSummary, records: UpdateRecords): UpdateD
   }
 
   const { storeVersion } = check;
-  const status = compareWithStore(app, storeVersion);
+  const status = getCurrentStatus(app, check);
   const errorReason = check.status === 'error' ? check.reason : null;
   if (storeVersion !== null && status === 'available') {
     return exclusion?.version === storeVersion

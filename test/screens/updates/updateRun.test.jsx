@@ -59,7 +59,7 @@ test('a run that was killed can be continued after a restart', async () => {
   expect(screen.getByText('The check didn’t finish')).toBeOnTheScreen();
   phone.store.requests.length = 0;
 
-  await pressButton('Check the other 4');
+  await pressButton('Check the remaining 4');
 
   expect(phone.store.listRequestedNames()).toEqual(
     [3, 4, 5, 6].map(number => `com.example.app${number}`),
