@@ -16,6 +16,7 @@ export function createRecordBlock({
   descriptionLength = 100,
 }) {
   const record = Array(isSparse ? SPARSE_START_INDEX : 155).fill(null);
+  record[68] = ['Developer', [null, null, null, null, [null, null, '/store/apps/dev?id=1']]];
   record[72] = Array.from({ length: descriptionLength / 50 }, () => [null, 'x'.repeat(40)]);
   record[77] = [packageName];
   const lateFields = {
