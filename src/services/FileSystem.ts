@@ -32,7 +32,10 @@ export interface FileSystem {
   getFileSize(path: string): Promise<number | null>;
   /** Overwrites the destination, cannot be cancelled, and leaves a partial file on failure. */
   copyFile(source: FileLocation, destinationPath: string): Promise<void>;
-  /** Deletes a file, a document or a directory tree. Resolves when it does not exist. */
+  /**
+   * Deletes a file, a document or a directory tree. Resolves when it does not exist. Rejects with
+   * code `accessDenied` for a document whose grant is revoked.
+   */
   deleteFile(location: FileLocation): Promise<void>;
   readTextFile(path: string): Promise<string>;
   /** Writes UTF-8. */
