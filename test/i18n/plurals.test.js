@@ -9,6 +9,7 @@ test.each([
   ['es-MX', 2, '2 permisos'],
   ['ru-RU', 21, '21 permissions'],
   ['ja-JP', 1, '1 permission'],
+  ['es-ES-u-mu-celsius', 1, '1 permiso'],
 ])('in %s, a count of %d reads "%s"', (languageTag, count, expectedText) => {
   expect(createI18n(languageTag).t('apps.permissionCount', { count })).toBe(expectedText);
 });
