@@ -2,13 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import type { DeviceSection } from '../../modules/device/deviceSections';
-import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Icon, type IconName } from '../ui/Icon';
 import { IconTile } from '../ui/IconTile';
 import { Skeleton, SkeletonBlock } from '../ui/Skeleton';
 import { Column, Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
+import { ReadFailure } from './ReadFailure';
 
 interface HardwareRowProps<Data> {
   section: DeviceSection;
@@ -35,11 +35,7 @@ export function HardwareRow<Data>(props: HardwareRowProps<Data>) {
       );
     }
     if (query.isError) {
-      return (
-        <Text variant="detail" tone="critical">
-          {t('dashboard.failed')}
-        </Text>
-      );
+      return <ReadFailure onRetry={query.refetch} />;
     }
     return <Text variant="detail">{describeData(query.data) ?? t('common.notAvailable')}</Text>;
   }
@@ -52,11 +48,7 @@ export function HardwareRow<Data>(props: HardwareRowProps<Data>) {
           <Text variant="value">{title}</Text>
           {renderDetail()}
         </Column>
-        {query.isError ? (
-          <Button variant="text" label={t('common.retry')} onPress={query.refetch} />
-        ) : (
-          <Icon name="chevron-right" />
-        )}
+        {!query.isError && <Icon name="chevron-right" />}
       </Row>
     </Card>
   );

@@ -4,12 +4,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { DeviceSection } from '../../modules/device/deviceSections';
-import { spacing, type Tone } from '../../theme';
-import { Button } from '../ui/Button';
+import type { Tone } from '../../theme';
 import type { IconName } from '../ui/Icon';
 import { MetricTile } from '../ui/MetricTile';
 import { Skeleton, SkeletonBlock } from '../ui/Skeleton';
 import { Text } from '../ui/Text';
+import { ReadFailure } from './ReadFailure';
 
 interface HardwareTileProps<Data> {
   section: DeviceSection;
@@ -23,20 +23,13 @@ interface HardwareTileProps<Data> {
 /** A tile that shows the state of `query` and opens Device Info at `section`. */
 export function HardwareTile<Data>(props: HardwareTileProps<Data>) {
   const { section, query, children, ...heading } = props;
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const tileProps = { ...heading, testID: `card-${section}` };
 
   if (query.isError) {
     return (
       <MetricTile {...tileProps}>
-        <Text tone="critical">{t('dashboard.failed')}</Text>
-        <Button
-          variant="text"
-          label={t('common.retry')}
-          onPress={query.refetch}
-          style={styles.retry}
-        />
+        <ReadFailure onRetry={query.refetch} />
       </MetricTile>
     );
   }
@@ -85,5 +78,4 @@ export function TileContent({ figure, children, detail }: TileContentProps) {
 const styles = StyleSheet.create({
   figure: { fontVariant: ['tabular-nums'] },
   missingFigure: { lineHeight: 30 },
-  retry: { alignSelf: 'flex-start', marginLeft: -spacing.md, marginBottom: -spacing.sm },
 });

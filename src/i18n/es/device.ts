@@ -1,7 +1,7 @@
 import type { device as english } from '../en/device';
 
 export const device: typeof english = {
-  title: 'Dispositivo',
+  title: 'Tu teléfono',
   subtitle: 'Mantén pulsado para copiar',
   sectionChips: 'Ir a una sección',
   copy: 'Copiar valor',
