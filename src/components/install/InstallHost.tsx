@@ -1,3 +1,10 @@
+import { useIncomingFiles } from '../../hooks/install/useIncomingFiles';
+import { useInstallFlowStore } from '../../hooks/sharing/useFlowStores';
+import { InstallSheet } from './InstallSheet';
+
+/** Shows the restore and receive flows. Mounted once, at the root. */
 export function InstallHost() {
-  return null;
+  const step = useInstallFlowStore(state => state.step);
+  useIncomingFiles();
+  return step && <InstallSheet step={step} />;
 }

@@ -1,4 +1,5 @@
 import type { FileLocation } from '../../services/FileSystem';
+import { sumBy } from '../../utils/sumBy';
 
 export const BACKUP_STATUSES = ['ok', 'missing', 'corrupted'] as const;
 
@@ -44,4 +45,9 @@ export function createBackupLookup(backups: Backup[]): (app: PackageVersion) => 
 
 export function isDocumentUri(location: FileLocation): boolean {
   return location.startsWith('content://');
+}
+
+/** The space that the files of `backups` take; a missing file takes none. */
+export function sumStoredBytes(backups: Backup[]): number {
+  return sumBy(backups, backup => (backup.status === 'missing' ? 0 : backup.sizeBytes));
 }

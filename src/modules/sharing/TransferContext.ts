@@ -1,5 +1,6 @@
 import type { Services } from '../../services/Services';
 import type { BackupIndex } from '../backups/Backup';
+import type { PendingInstall } from '../install/InstallStep';
 import type { FileQueue } from './createFileQueue';
 import type { TransferCache } from './createTransferCache';
 
@@ -7,5 +8,6 @@ import type { TransferCache } from './createTransferCache';
 export interface TransferContext extends Services {
   backupIndex: BackupIndex;
   fileQueue: FileQueue;
+  pendingInstall: PendingInstall;
   transferCache: TransferCache;
 }

@@ -1,0 +1,6 @@
+import { getInstallFlowStore, getTransferFlowStore } from '../../store/flowStores';
+import { createStoreHook } from '../createStoreHook';
+
+export const useTransferFlowStore = createStoreHook(getTransferFlowStore);
+
+export const useInstallFlowStore = createStoreHook(getInstallFlowStore);

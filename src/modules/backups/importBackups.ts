@@ -1,0 +1,56 @@
+import type { PickedDocument } from '../../services/DocumentPicker';
+import type { Flow } from '../sharing/Flow';
+import { type Outcome, ProblemError } from '../sharing/Problem';
+import { runBatch } from '../sharing/runBatch';
+import type { TransferContext } from '../sharing/TransferContext';
+import type { TransferStep } from '../sharing/TransferStep';
+import { adoptBackupFile, type AdoptionResult } from './adoptBackupFile';
+import { releaseUnusedGrants } from './backupRecords';
+
+export interface ImportOutcome extends Outcome {
+  /** Undefined after a problem. */
+  result: AdoptionResult | undefined;
+}
+
+export function throwPickerProblem(error: unknown): never {
+  throw new ProblemError({ code: 'pickerFailed' }, `The document picker rejected: ${error}`);
+}
+
+async function importDocuments(
+  context: TransferContext,
+  flow: Flow<TransferStep>,
+  documents: PickedDocument[],
+): Promise<ImportOutcome[]> {
+  const items = documents.map(({ uri, name, sizeBytes }) => ({
+    label: name ?? uri,
+    sizeBytes: sizeBytes ?? 0,
+    file: { location: uri, name: name ?? '', sizeBytes },
+  }));
+  const results: AdoptionResult[] = [];
+  const outcomes = await runBatch(context, flow, {
+    operation: 'import',
+    items,
+    async processItem(item) {
+      results[items.indexOf(item)] = await adoptBackupFile(context, item.file);
+    },
+  });
+  return outcomes.map((outcome, index) => ({ ...outcome, result: results[index] }));
+}
+
+/** Lists the picked files where they are, and keeps a grant only for those that it lists. */
+export async function runImportFlow(context: TransferContext, flow: Flow<TransferStep>) {
+  const documents = await context.documentPicker
+    .pickPersistentDocuments()
+    .catch(throwPickerProblem);
+  if (documents.length === 0) {
+    flow.close();
+    return;
+  }
+  try {
+    const outcomes = await importDocuments(context, flow, documents);
+    flow.showStep({ name: 'importSummary', outcomes });
+  } finally {
+    const uris = documents.map(document => document.uri);
+    await releaseUnusedGrants(context, uris);
+  }
+}
