@@ -96,6 +96,13 @@ export function createFakeFiles() {
       volume.putFile(path, content, false);
       return path;
     },
+    /** Inverts one byte in the middle of the file at `path`, which keeps its length. */
+    flipByte(path: string): void {
+      const content = readContent(path);
+      const middleIndex = Math.floor(content.bytes.length / 2);
+      const bytes = content.bytes.map((byte, index) => (index === middleIndex ? 255 - byte : byte));
+      volume.putFile(path, { ...content, bytes });
+    },
     /** Erases the private files and the grants, and disowns the files on shared storage. */
     reinstallKitscope(): void {
       volume.listPaths(PRIVATE_STORAGE_PATH).forEach(volume.removePath);
