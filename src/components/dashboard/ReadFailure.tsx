@@ -9,7 +9,7 @@ export function ReadFailure({ onRetry }: { onRetry(): void }) {
   const { t } = useTranslation();
   return (
     <>
-      <Text tone="critical">{t('dashboard.failed')}</Text>
+      <Text>{t('dashboard.failed')}</Text>
       <Button variant="text" label={t('common.retry')} onPress={onRetry} style={styles.retry} />
     </>
   );
