@@ -60,6 +60,11 @@ export function createFormatters({ languageTag, uses24HourClock }: DeviceLocale,
     return getDateFormat(options).format(time);
   }
 
+  /** "Friday 8 January". */
+  function formatDay(time: number): string {
+    return formatDate(time, { weekday: 'long', day: 'numeric', month: 'long' });
+  }
+
   function formatTime(time: number): string {
     return formatDate(time, { hour: uses24HourClock ? '2-digit' : 'numeric', minute: '2-digit' });
   }
@@ -99,6 +104,7 @@ export function createFormatters({ languageTag, uses24HourClock }: DeviceLocale,
     formatBytes,
     formatByteTotal,
     formatDate,
+    formatDay,
     formatTime,
     formatRelativeDateTime,
     formatDuration,

@@ -1,11 +1,11 @@
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { type ScrollView, View } from 'react-native';
 import { useLayout } from '../../hooks/ui/useLayout';
 import { useReducedMotion } from '../../hooks/ui/useReducedMotion';
 import { DEVICE_SECTIONS, type DeviceSection } from '../../modules/device/deviceSections';
-import { layout, spacing } from '../../theme';
-import { Chip } from '../ui/Chip';
+import { layout } from '../../theme';
+import { Chip, ChipScroller } from '../ui/Chip';
 
 interface SectionChipsProps {
   activeSection: DeviceSection;
@@ -28,16 +28,7 @@ export function SectionChips({ activeSection, onSelect }: SectionChipsProps) {
   }, [activeOffset, sidePadding, isMotionReduced]);
 
   return (
-    <ScrollView
-      ref={scrollRef}
-      horizontal
-      role="radiogroup"
-      aria-label={t('device.sectionChips')}
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={{ marginHorizontal: -sidePadding }}
-      contentContainerStyle={[styles.chips, { paddingHorizontal: sidePadding }]}
-    >
+    <ChipScroller ref={scrollRef} role="radiogroup" aria-label={t('device.sectionChips')}>
       {DEVICE_SECTIONS.map(section => (
         <View
           key={section}
@@ -53,8 +44,6 @@ export function SectionChips({ activeSection, onSelect }: SectionChipsProps) {
           />
         </View>
       ))}
-    </ScrollView>
+    </ChipScroller>
   );
 }
-
-const styles = StyleSheet.create({ chips: { gap: spacing.sm } });

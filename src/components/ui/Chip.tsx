@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import type { Ref } from 'react';
+import { ScrollView, type ScrollViewProps, View } from 'react-native';
 import { useLayout } from '../../hooks/ui/useLayout';
 import { createStyleHook, layout, radius, spacing } from '../../theme';
 import { Icon, type IconName } from './Icon';
@@ -68,19 +68,18 @@ export function ChipGroup<Value>({ label, options, value, onChange }: ChipGroupP
 }
 
 /** One row of chips that scrolls sideways, out to the edges of the screen. */
-export function ChipScroller({ children }: { children: ReactNode }) {
+export function ChipScroller(props: ScrollViewProps & { ref?: Ref<ScrollView> }) {
   const styles = useStyles();
   const { sidePadding } = useLayout();
   return (
     <ScrollView
+      {...props}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={[styles.scroller, { marginHorizontal: -sidePadding }]}
       contentContainerStyle={[styles.scrollerContent, { paddingHorizontal: sidePadding }]}
-    >
-      {children}
-    </ScrollView>
+    />
   );
 }
 

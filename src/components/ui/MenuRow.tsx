@@ -11,7 +11,7 @@ import { Touchable, type TouchableProps } from './Touchable';
 
 interface MenuRowProps extends Pick<
   TouchableProps,
-  'onPress' | 'role' | 'aria-checked' | 'testID'
+  'onPress' | 'longPress' | 'role' | 'aria-checked' | 'testID'
 > {
   icon?: IconName;
   tone?: Tone;

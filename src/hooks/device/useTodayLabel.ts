@@ -6,13 +6,13 @@ const POLLING_INTERVAL_MS = 60_000;
 
 /** Today as "Sunday 10 January". It advances while the screen stays open, and on resume. */
 export function useTodayLabel(): string {
-  const { formatDate } = useLocale();
+  const { formatDay } = useLocale();
   const { data } = useQuery({
     queryKey: ['currentTime'],
     queryFn: () => Date.now(),
     initialData: () => Date.now(),
     refetchInterval: usePollingInterval(POLLING_INTERVAL_MS),
-    select: time => formatDate(time, { weekday: 'long', day: 'numeric', month: 'long' }),
+    select: formatDay,
   });
   return data;
 }
