@@ -56,7 +56,8 @@ export const UPDATE_STATES = [
       await toggleGroup(preview, group);
     }
   }),
-  createState('updates-menu', 'typical', preview => openMenu(preview, 'Atlas Maps')),
+  createState('updates-menu', 'typical', preview => openMenu(preview, 'Keystone Vault')),
+  createState('updates-menu-backed-up', 'typical', preview => openMenu(preview, 'Atlas Maps')),
   createState('updates-menu-unknown', 'typical', async preview => {
     await toggleGroup(preview, 'available');
     await openMenu(preview, 'Drift Browser');
