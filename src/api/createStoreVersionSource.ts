@@ -1,4 +1,3 @@
-// Metro defers a named import to its first use, so axios is not evaluated before the first lookup.
 import { type AxiosResponse, create as createHttpClient } from 'axios';
 import { runTimedLookup } from '../services/runTimedLookup';
 import {

@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
-import { applyOpacity, radius, spacing, useColors } from '../../theme';
-import { Button } from './Button';
+import { applyOpacity, layout, radius, spacing, useColors } from '../../theme';
 import { Icon, type IconName } from './Icon';
 import { Column } from './Stack';
 import { Text } from './Text';
+import { Touchable } from './Touchable';
 
 const DEFAULT_ICONS = {
   informative: 'information-outline',
@@ -33,7 +33,13 @@ export function Notice({ tone = 'informative', icon, title, message, action }: N
       <Column isFlexible>
         {title && <Text variant="value">{title}</Text>}
         <Text>{message}</Text>
-        {action && <Button variant="text" {...action} style={styles.action} />}
+        {action && (
+          <Touchable onPress={action.onPress} style={styles.action}>
+            <Text variant="label" tone="brand">
+              {action.label}
+            </Text>
+          </Touchable>
+        )}
       </Column>
     </View>
   );
@@ -48,5 +54,11 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     overflow: 'hidden',
   },
-  action: { alignSelf: 'flex-start', marginLeft: -spacing.md, marginBottom: -spacing.sm },
+  action: {
+    alignSelf: 'flex-start',
+    justifyContent: 'center',
+    minWidth: layout.minTouchTarget,
+    minHeight: layout.minTouchTarget,
+    marginBottom: -spacing.sm,
+  },
 });
