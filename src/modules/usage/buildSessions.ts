@@ -1,5 +1,4 @@
 import type { TimeRange, UsageEvent } from '../../services/bridge/usage';
-import { groupBy } from '../../utils/groupBy';
 import { getDayStart } from './localDays';
 import { mergeIntervals } from './mergeIntervals';
 import { pairActivityEvents } from './pairActivityEvents';
@@ -24,24 +23,22 @@ export function buildSessions(
   events: readonly UsageEvent[],
   { from, to }: TimeRange,
 ): UsageSession[] {
-  const intervalsByApp = groupBy(pairActivityEvents(events, to), item => item.packageName);
-  return [...intervalsByApp]
-    .flatMap(([packageName, intervals]) =>
-      mergeIntervals(intervals, MAX_ACTIVITY_GAP_MS).flatMap(({ start, end }) =>
-        splitAtMidnight(packageName, Math.max(start, from), Math.min(end, to)),
-      ),
-    )
+  const intervals = mergeIntervals(pairActivityEvents(events, to), {
+    maxGapMs: MAX_ACTIVITY_GAP_MS,
+    getKey: interval => interval.packageName,
+  });
+
+  const sessions: UsageSession[] = [];
+  for (const { packageName, start: intervalStart, end: intervalEnd } of intervals) {
+    const clippedEnd = Math.min(intervalEnd, to);
+    let start = Math.max(intervalStart, from);
+    while (start < clippedEnd) {
+      const end = Math.min(getDayStart(start, 1), clippedEnd);
+      sessions.push({ packageName, start, end, durationMs: end - start });
+      start = end;
+    }
+  }
+  return sessions
     .filter(session => session.durationMs >= MIN_SESSION_MS)
     .sort((left, right) => left.start - right.start);
-}
-
-function splitAtMidnight(packageName: string, from: number, to: number): UsageSession[] {
-  const sessions: UsageSession[] = [];
-  let start = from;
-  while (start < to) {
-    const end = Math.min(getDayStart(start, 1), to);
-    sessions.push({ packageName, start, end, durationMs: end - start });
-    start = end;
-  }
-  return sessions;
 }

@@ -8,6 +8,7 @@ export interface ForegroundInterval extends Interval {
 /** Android exposes no instance IDs, so all instances of one activity class share this state. */
 interface ActivityState {
   packageName: string;
+  className: string | null;
   /** Null while the activity is not in the foreground. */
   resumedAt: number | null;
   /** The number of `paused` events whose `stopped` has not arrived. */
@@ -20,14 +21,15 @@ export function pairActivityEvents(
   openEnd: number,
 ): ForegroundInterval[] {
   const intervals: ForegroundInterval[] = [];
-  const activities = new Map<string, ActivityState>();
+  // The activities seen since the screen was last off. An app has few, so a list serves.
+  const activitiesByApp = new Map<string, ActivityState[]>();
 
   function getActivity({ packageName, className }: UsageEvent): ActivityState {
-    const key = `${packageName}/${className}`;
-    let activity = activities.get(key);
+    const activities = activitiesByApp.get(packageName) ?? [];
+    let activity = activities.find(candidate => candidate.className === className);
     if (!activity) {
-      activity = { packageName, resumedAt: null, pendingStopCount: 0 };
-      activities.set(key, activity);
+      activity = { packageName, className, resumedAt: null, pendingStopCount: 0 };
+      activitiesByApp.set(packageName, [...activities, activity]);
     }
     return activity;
   }
@@ -41,8 +43,8 @@ export function pairActivityEvents(
   }
 
   function closeAllActivities(end: number): void {
-    activities.forEach(activity => closeActivity(activity, end));
-    activities.clear();
+    activitiesByApp.forEach(activities => activities.forEach(item => closeActivity(item, end)));
+    activitiesByApp.clear();
   }
 
   function pauseActivity(activity: ActivityState, time: number): void {
@@ -79,7 +81,7 @@ export function pairActivityEvents(
         break;
       case 'startup':
         // The device lost power without a `shutdown`, so the end of what is open is unknown.
-        activities.clear();
+        activitiesByApp.clear();
         break;
     }
   }

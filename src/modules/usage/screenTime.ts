@@ -52,7 +52,7 @@ export function summarizeWeek(events: readonly UsageEvent[], now: number): WeekS
     const dayStart = getDayStart(now, dayOffset);
     const dayEnd = getDayStart(now, dayOffset + 1);
     const daySessions = sessions.filter(({ start }) => start >= dayStart && start < dayEnd);
-    const hours = sumByHour(mergeIntervals(daySessions), dayStart);
+    const hours = sumByHour(daySessions, dayStart);
     const isPartial = events.length > 0 && oldestEventTime > dayStart && oldestEventTime < dayEnd;
     return {
       dayStart,
@@ -82,9 +82,10 @@ export function getDayOrToday(week: WeekScreenTime, dayStart: number | undefined
   return week.days.find(day => day.dayStart === dayStart) ?? week.today;
 }
 
-function sumByHour(intervals: Interval[], dayStart: number): HourScreenTime[] {
+function sumByHour(daySessions: Interval[], dayStart: number): HourScreenTime[] {
+  const union = mergeIntervals(daySessions);
   return listHourRanges(dayStart).map(({ from, to }) => {
-    const overlapping = intervals.filter(({ start, end }) => start < to && end > from);
+    const overlapping = union.filter(({ start, end }) => start < to && end > from);
     const durationMs = sumBy(
       overlapping,
       ({ start, end }) => Math.min(end, to) - Math.max(start, from),
