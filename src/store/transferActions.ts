@@ -19,6 +19,9 @@ export const getTransferActions = memoizeByServices(services => {
 
   /** Resolves to whether the files reached the system share sheet. */
   async function shareSelection(selection: ShareSelection, ownApp: AppSummary | undefined) {
+    if (selection.items.length + selection.leftOut.length === 0) {
+      return false;
+    }
     let isShared = false;
     await runFlow(async flow => {
       await runShareFlow(context, flow, selection, ownApp);
@@ -35,6 +38,9 @@ export const getTransferActions = memoizeByServices(services => {
       shareSelection(selectBackupsToShare(backups), ownApp),
     /** Resolves to whether the batch ended and left every app with a backup of its version. */
     async backUpApps(apps: AppSummary[]): Promise<boolean> {
+      if (apps.length === 0) {
+        return false;
+      }
       const hasEnded = await runFlow(flow => runBackupFlow(context, flow, apps).then(() => true));
       return hasEnded === true && apps.every(createBackupLookup(context.backupIndex.listBackups()));
     },

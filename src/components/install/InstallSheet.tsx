@@ -1,8 +1,8 @@
 import { useInstallFlowStore } from '../../hooks/sharing/useFlowStores';
 import { useSheetTools } from '../../hooks/sharing/useSheetTools';
 import type { InstallStep } from '../../modules/install/InstallStep';
+import { FlowSheet } from '../sharing/FlowSheet';
 import { getProblemContent, type SheetContent } from '../sharing/sheetContent';
-import { BottomSheet } from '../ui/BottomSheet';
 import {
   getConfirmContent,
   getDowngradeContent,
@@ -14,7 +14,7 @@ import {
 
 export function InstallSheet({ step }: { step: InstallStep }) {
   const closeFlow = useInstallFlowStore(state => state.closeFlow);
-  const tools = useSheetTools(step.name, closeFlow);
+  const tools = useSheetTools(closeFlow);
 
   function getContent(): SheetContent {
     switch (step.name) {
@@ -37,5 +37,5 @@ export function InstallSheet({ step }: { step: InstallStep }) {
     }
   }
 
-  return <BottomSheet {...getContent()} onClose={tools.dismissSheet} />;
+  return <FlowSheet {...getContent()} stepName={step.name} onClose={closeFlow} />;
 }

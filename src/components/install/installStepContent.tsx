@@ -38,7 +38,7 @@ export function getWorkingContent(
   step: StepNamed<InstallStep, 'reading' | 'verifying' | 'installing'>,
   tools: SheetTools,
 ): SheetContent {
-  const { t, dismissSheet } = tools;
+  const { t, closeSheet } = tools;
   const status = t(`install.working.${step.name}`);
   return {
     ...(step.name === 'reading'
@@ -50,7 +50,7 @@ export function getWorkingContent(
         <ProgressBar label={status} fraction={null} />
       </Column>
     ),
-    footer: <Button variant="secondary" label={t('common.cancel')} onPress={dismissSheet} />,
+    footer: <Button variant="secondary" label={t('common.cancel')} onPress={closeSheet} />,
   };
 }
 

@@ -9,7 +9,7 @@ import {
   getImportSummaryContent,
   getReplaceQuestionContent,
 } from '../backups/backupStepContent';
-import { BottomSheet } from '../ui/BottomSheet';
+import { FlowSheet } from './FlowSheet';
 import { getProblemContent, type SheetContent } from './sheetContent';
 import {
   getProgressContent,
@@ -17,13 +17,12 @@ import {
   getShareReviewContent,
 } from './shareStepContent';
 
-/** One sheet stays mounted through a flow, and each step only changes its content. */
 export function TransferSheet({ step }: { step: TransferStep }) {
   const { t } = useTranslation();
   const showToast = useShowToast();
   const closeFlow = useTransferFlowStore(state => state.closeFlow);
   const [includesKitscope, setIncludesKitscope] = useState(false);
-  const tools = useSheetTools(step.name, () => {
+  const tools = useSheetTools(() => {
     closeFlow();
     if (step.name === 'progress') {
       showToast({ kind: 'info', message: t(`sharing.progress.${step.operation}.cancelled`) });
@@ -49,5 +48,5 @@ export function TransferSheet({ step }: { step: TransferStep }) {
     }
   }
 
-  return <BottomSheet {...getContent()} onClose={tools.dismissSheet} />;
+  return <FlowSheet {...getContent()} stepName={step.name} onClose={tools.closeSheet} />;
 }

@@ -119,7 +119,7 @@ export function getShareIncompleteContent(
 
 export function getProgressContent(
   { operation, progress }: StepNamed<TransferStep, 'progress'>,
-  { t, locale, dismissSheet }: SheetTools,
+  { t, locale, closeSheet }: SheetTools,
 ): SheetContent {
   const { label, itemIndex, itemCount, doneBytes, totalBytes } = progress;
   const title = t(`sharing.progress.${operation}.title`);
@@ -151,6 +151,6 @@ export function getProgressContent(
         </Row>
       </Column>
     ),
-    footer: <Button variant="secondary" label={t('common.cancel')} onPress={dismissSheet} />,
+    footer: <Button variant="secondary" label={t('common.cancel')} onPress={closeSheet} />,
   };
 }

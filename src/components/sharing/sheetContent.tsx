@@ -4,6 +4,7 @@ import type { Outcome, Problem } from '../../modules/sharing/Problem';
 import type { BottomSheet } from '../ui/BottomSheet';
 import { Button } from '../ui/Button';
 import { IconTile } from '../ui/IconTile';
+import { Notice } from '../ui/Notice';
 import { Text } from '../ui/Text';
 import { OutcomeList } from './OutcomeList';
 
@@ -43,14 +44,15 @@ interface Summary {
 /** The end of a batch. The failure of a lone item takes the whole sheet. */
 export function getSummaryContent(summary: Summary, tools: SheetTools): SheetContent {
   const { outcomes, successTitle, getPartialTitle, notice } = summary;
-  const [first] = outcomes;
-  if (outcomes.length === 1 && first?.problem) {
-    return getProblemContent(first.problem, tools, first.label);
+  const loneOutcome = outcomes.length === 1 ? outcomes[0] : undefined;
+  if (loneOutcome?.problem) {
+    return getProblemContent(loneOutcome.problem, tools, loneOutcome.label);
   }
   const doneCount = outcomes.filter(outcome => !outcome.problem).length;
   const isComplete = doneCount === outcomes.length;
   return {
     title: isComplete ? successTitle : getPartialTitle(doneCount),
+    subtitle: loneOutcome?.label,
     leading: isComplete ? (
       <IconTile icon="check" tone="positive" />
     ) : (
@@ -58,7 +60,8 @@ export function getSummaryContent(summary: Summary, tools: SheetTools): SheetCon
     ),
     children: (
       <>
-        <OutcomeList outcomes={outcomes} />
+        {!loneOutcome && <OutcomeList outcomes={outcomes} />}
+        {loneOutcome?.note && <Notice message={loneOutcome.note} />}
         {doneCount > 0 && notice}
       </>
     ),

@@ -14,7 +14,10 @@ export interface BackupFile {
   sizeBytes: number | null;
 }
 
-export type AdoptionResult = 'added' | 'addedUnverified' | 'alreadyListed';
+export interface Adoption {
+  result: 'added' | 'addedUnverified' | 'alreadyListed';
+  backup: Backup;
+}
 
 /** Reads the app's details from the file. A document is copied to the cache for this, briefly. */
 function readBackupFile(context: TransferContext, file: BackupFile) {
@@ -34,7 +37,7 @@ export async function addNamedBackup(
   context: TransferContext,
   file: BackupFile,
   fields: BackupNameFields,
-): Promise<void> {
+): Promise<Backup> {
   const details = await readBackupFile(context, file).catch(() => ({
     label: fields.packageName,
     versionName: null,
@@ -42,7 +45,7 @@ export async function addNamedBackup(
     sizeBytes: file.sizeBytes ?? 0,
   }));
   const filePath = file.location;
-  await addBackupRecord(context, { ...fields, ...details, filePath, isVerified: true });
+  return addBackupRecord(context, { ...fields, ...details, filePath, isVerified: true });
 }
 
 async function relinkBackup(context: TransferContext, backup: Backup, filePath: FileLocation) {
@@ -54,12 +57,13 @@ async function relinkBackup(context: TransferContext, backup: Backup, filePath: 
 export async function adoptBackupFile(
   context: TransferContext,
   file: BackupFile,
-): Promise<AdoptionResult> {
+): Promise<Adoption> {
   const sha256 = await context.deviceBridge.hashFile(file.location);
-  const backups = context.backupIndex.listBackups();
+  const listedBackup = context.backupIndex
+    .listBackups()
+    .find(({ filePath }) => filePath === file.location);
   const fields = parseBackupFileName(file.name);
-  const expectedHash = (fields ?? backups.find(backup => backup.filePath === file.location))
-    ?.sha256;
+  const expectedHash = (fields ?? listedBackup)?.sha256;
   if (expectedHash && !sha256.startsWith(expectedHash)) {
     const message = `${file.name} has the SHA-256 ${sha256}; expected ${expectedHash}`;
     throw new ProblemError({ code: 'corrupted' }, message);
@@ -71,24 +75,24 @@ export async function adoptBackupFile(
   for (const backup of listEqualBackups()) {
     await verifyBackup(context, backup).catch(() => {});
   }
-  if (listEqualBackups().some(backup => backup.status === 'ok')) {
-    return 'alreadyListed';
+  const intactBackup = listEqualBackups().find(backup => backup.status === 'ok');
+  if (intactBackup) {
+    return { result: 'alreadyListed', backup: intactBackup };
   }
   const missingBackup = listEqualBackups().find(backup => backup.status === 'missing');
   if (missingBackup) {
     await relinkBackup(context, missingBackup, file.location);
-    return 'added';
+    return { result: 'added', backup: missingBackup };
   }
   if (fields) {
-    await addNamedBackup(context, file, { ...fields, sha256 });
-    return 'added';
+    return { result: 'added', backup: await addNamedBackup(context, file, { ...fields, sha256 }) };
   }
-  await addBackupRecord(context, {
+  const newBackup = await addBackupRecord(context, {
     ...(await readBackupFile(context, file)),
     filePath: file.location,
     createdAt: Date.now(),
     sha256,
     isVerified: false,
   });
-  return 'addedUnverified';
+  return { result: 'addedUnverified', backup: newBackup };
 }

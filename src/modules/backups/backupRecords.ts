@@ -10,14 +10,19 @@ export function getIconDirectoryPath({ fileSystem }: TransferContext): string {
   return `${fileSystem.directories.data}/backup-icons`;
 }
 
-export async function addBackupRecord(context: TransferContext, backup: NewBackup): Promise<void> {
+export async function addBackupRecord(
+  context: TransferContext,
+  backup: NewBackup,
+): Promise<Backup> {
   const { backupIndex, fileSystem } = context;
   // Derived from the clock, so that the ID of a deleted record is not given to another one.
   const id = Math.max(Date.now(), ...backupIndex.listBackups().map(record => record.id + 1));
   const directoryPath = getIconDirectoryPath(context);
   await fileSystem.createDirectory(directoryPath);
   const iconPath = await copyIcon(context, backup.iconPath, `${directoryPath}/${id}.png`);
-  backupIndex.saveBackup({ ...backup, id, iconPath, status: 'ok' });
+  const record: Backup = { ...backup, id, iconPath, status: 'ok' };
+  backupIndex.saveBackup(record);
+  return record;
 }
 
 export function setBackupStatus(

@@ -1,15 +1,16 @@
 import type { PickedDocument } from '../../services/DocumentPicker';
+import { getVersionLabel } from '../apps/AppSummary';
 import type { Flow } from '../sharing/Flow';
 import { type Outcome, ProblemError } from '../sharing/Problem';
 import { runBatch } from '../sharing/runBatch';
 import type { TransferContext } from '../sharing/TransferContext';
 import type { TransferStep } from '../sharing/TransferStep';
-import { adoptBackupFile, type AdoptionResult } from './adoptBackupFile';
+import { adoptBackupFile, type Adoption } from './adoptBackupFile';
 import { releaseUnusedGrants } from './backupRecords';
 
 export interface ImportOutcome extends Outcome {
   /** Undefined after a problem. */
-  result: AdoptionResult | undefined;
+  result?: Adoption['result'];
 }
 
 export function throwPickerProblem(error: unknown): never {
@@ -26,15 +27,20 @@ async function importDocuments(
     sizeBytes: sizeBytes ?? 0,
     file: { location: uri, name: name ?? '', sizeBytes },
   }));
-  const results: AdoptionResult[] = [];
+  const adoptions: Adoption[] = [];
   const outcomes = await runBatch(context, flow, {
     operation: 'import',
     items,
     async processItem(item) {
-      results[items.indexOf(item)] = await adoptBackupFile(context, item.file);
+      adoptions[items.indexOf(item)] = await adoptBackupFile(context, item.file);
     },
   });
-  return outcomes.map((outcome, index) => ({ ...outcome, result: results[index] }));
+  return outcomes.map((outcome, index) => {
+    const { backup, result } = adoptions[index] ?? {};
+    return backup
+      ? { label: `${backup.label} ${getVersionLabel(backup)}`, problem: null, result }
+      : outcome;
+  });
 }
 
 /** Lists the picked files where they are, and keeps a grant only for those that it lists. */

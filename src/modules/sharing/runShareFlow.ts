@@ -91,7 +91,8 @@ export async function runShareFlow(
   const needsInstaller =
     items.some(item => item.isBundle) &&
     !items.some(item => item.packageName === ownApp?.packageName);
-  const kitscopeItem = needsInstaller && ownApp ? toAppShareItem(ownApp) : null;
+  // As a bundle, Kitscope would itself need an installer.
+  const kitscopeItem = needsInstaller && ownApp?.splitCount === 0 ? toAppShareItem(ownApp) : null;
 
   const { mode, includesKitscope } = await flow.requestAnswer<ShareChoice>(onSend => ({
     name: 'shareReview',
