@@ -60,7 +60,8 @@ export function createFakeFiles() {
     getFileSize: async path => volume.files.get(path)?.content.sizeBytes ?? null,
     copyFile: async (source, destination) => volume.streamFile(destination, readContent(source)),
     async deleteFile(location) {
-      if (volume.files.get(location)?.isOwned === false) {
+      const isRevoked = location.startsWith('content://') && !grants.has(location);
+      if (isRevoked || volume.files.get(location)?.isOwned === false) {
         throw new FileError('accessDenied', `Could not delete ${location}`);
       }
       volume.removePath(grants.get(location) ?? location);

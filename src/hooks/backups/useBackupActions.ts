@@ -62,7 +62,7 @@ export function useBackupActions(): Record<'restore' | 'share' | 'delete', Backu
 export function usePickerActions() {
   const services = useServices();
   return {
-    importBackups: () => void getTransferActions(services).importBackups(),
-    installFromFile: () => void getInstallActions(services).pickAndReceiveFile(),
+    importBackups: () => getTransferActions(services).importBackups(),
+    installFromFile: () => getInstallActions(services).pickAndReceiveFile(),
   };
 }

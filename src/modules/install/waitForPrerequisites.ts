@@ -70,7 +70,9 @@ export async function waitForPrerequisites(
       }
       flow.showStep(step);
       if (!hasChanged) {
-        await waitForEvent(flow.signal, emit => void (wakeUp = emit));
+        await waitForEvent(flow.signal, emit => {
+          wakeUp = emit;
+        });
       }
     }
   } finally {

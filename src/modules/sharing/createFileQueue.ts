@@ -14,10 +14,12 @@ export function createFileQueue(bridge: Pick<SystemBridge, 'setKeepScreenOn'>) {
 
   /** Keeps the screen on meanwhile, because Android freezes the process soon after it turns off. */
   function enqueueLongTask<Result>(runTask: () => Promise<Result>): Promise<Result> {
-    const setKeepScreenOn = (isOn: boolean) => void bridge.setKeepScreenOn(isOn).catch(() => {});
+    const setKeepScreenOn = (isOn: boolean) => bridge.setKeepScreenOn(isOn).catch(() => {});
     return enqueueTask(() => {
-      setKeepScreenOn(true);
-      return runTask().finally(() => setKeepScreenOn(false));
+      void setKeepScreenOn(true);
+      return runTask().finally(() => {
+        void setKeepScreenOn(false);
+      });
     });
   }
 

@@ -27,7 +27,9 @@ export function createTransferCache(fileSystem: FileSystem) {
   /** Marks the directory at `path` as in use, which protects it from every cleanup. */
   function acquireDirectory(path: string): CacheDirectory {
     pathsInUse.add(path);
-    const release = () => void pathsInUse.delete(path);
+    function release(): void {
+      pathsInUse.delete(path);
+    }
     return { path, release, remove: () => fileSystem.deleteFile(path).then(release, release) };
   }
 
