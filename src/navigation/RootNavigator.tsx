@@ -1,5 +1,6 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useState } from 'react';
 import { InstallHost } from '../components/install/InstallHost';
 import { TransferHost } from '../components/sharing/TransferHost';
 import { ConfirmationHost } from '../components/ui/ConfirmationHost';
@@ -30,12 +31,17 @@ export function RootNavigator() {
   const [isOnboarded] = useSetting('onboarded');
   const colors = useColors();
   const animation = useReducedMotion() ? 'none' : 'default';
+  const [stackIndex, setStackIndex] = useState(0);
   useAppListRefresh();
   useUpdateCheckPruning();
 
   const theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.screen } };
   return (
-    <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
+    <NavigationContainer
+      theme={theme}
+      documentTitle={{ enabled: false }}
+      onStateChange={state => setStackIndex(state?.index ?? 0)}
+    >
       <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
         {isOnboarded ? (
           <>
@@ -59,7 +65,7 @@ export function RootNavigator() {
       <TransferHost />
       <InstallHost />
       <ConfirmationHost />
-      <ToastHost />
+      <ToastHost isAboveTabBar={isOnboarded && stackIndex === 0} />
     </NavigationContainer>
   );
 }

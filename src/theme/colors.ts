@@ -24,6 +24,8 @@ export interface Colors {
   /** Toasts and tooltips. */
   inverseSurface: string;
   onInverseSurface: string;
+  /** Brighter variants for icons and charts, which need 3:1 where text needs 4.5:1. */
+  graphics: Partial<Record<Tone, string>>;
 }
 
 /** The colours that text, icons and badges can take. */
@@ -63,6 +65,7 @@ export const DARK_COLORS: Colors = {
   bottomGlow: '#7C3AED2B',
   inverseSurface: '#F1F5F9',
   onInverseSurface: '#1A1C2E',
+  graphics: {},
 };
 
 export const LIGHT_COLORS: Colors = {
@@ -89,7 +92,17 @@ export const LIGHT_COLORS: Colors = {
   bottomGlow: '#5B21B614',
   inverseSurface: '#1A1C2E',
   onInverseSurface: '#F8FAFC',
+  graphics: {
+    positive: '#15903F',
+    caution: '#D06A05',
+    critical: '#DC2626',
+    informative: '#0284C7',
+  },
 };
+
+export function getGraphicColor(colors: Colors, tone: Tone): string {
+  return colors.graphics[tone] ?? colors[tone];
+}
 
 /** Appends `opacity` (0 to 1) to the six-digit hexadecimal `color`. */
 export function applyOpacity(color: string, opacity: number): string {

@@ -1,4 +1,4 @@
-import { DARK_COLORS, LIGHT_COLORS } from '../../src/theme/colors';
+import { DARK_COLORS, getGraphicColor, LIGHT_COLORS } from '../../src/theme/colors';
 
 const MIN_CONTRAST = 4.5;
 const TEXT_TONES = [
@@ -36,4 +36,15 @@ test.each([
   );
 
   expect(weakPairs).toEqual([]);
+});
+
+test.each([
+  ['light', LIGHT_COLORS],
+  ['dark', DARK_COLORS],
+])('every %s icon and chart colour reaches 3:1 on a card', (_, colors) => {
+  const weakTones = TEXT_TONES.filter(
+    tone => getContrast(getGraphicColor(colors, tone), colors.card) < 3,
+  );
+
+  expect(weakTones).toEqual([]);
 });

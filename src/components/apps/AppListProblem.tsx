@@ -51,6 +51,6 @@ function useProblemDescription() {
     action:
       cause === 'hidden'
         ? { label: t('apps.hidden.allow'), onPress: requestAccess }
-        : { label: t('common.retry'), onPress: () => refetch() },
+        : { label: t('common.retry'), icon: 'refresh' as const, onPress: () => refetch() },
   };
 }

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import type { Cpu } from '../../modules/device/parseCpu';
-import { createStyleHook } from '../../theme';
+import { createStyleHook, getGraphicColor } from '../../theme';
 
 const MAX_BAR_HEIGHT = 12;
 const MIN_BAR_HEIGHT = 3;
@@ -32,6 +32,6 @@ const useStyles = createStyleHook(colors => ({
     alignItems: 'flex-end',
     gap: 3,
   },
-  bar: { flex: 1, borderRadius: 3, backgroundColor: colors.caution },
+  bar: { flex: 1, borderRadius: 3, backgroundColor: getGraphicColor(colors, 'caution') },
   unreadable: { backgroundColor: colors.track },
 }));

@@ -3,12 +3,12 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import type { DeviceSection } from '../../modules/device/deviceSections';
 import { Card } from '../ui/Card';
+import { CardError } from '../ui/CardError';
 import { Icon, type IconName } from '../ui/Icon';
 import { IconTile } from '../ui/IconTile';
 import { Skeleton, SkeletonBlock } from '../ui/Skeleton';
 import { Column, Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
-import { ReadFailure } from './ReadFailure';
 
 interface HardwareRowProps<Data> {
   section: DeviceSection;
@@ -35,7 +35,7 @@ export function HardwareRow<Data>(props: HardwareRowProps<Data>) {
       );
     }
     if (query.isError) {
-      return <ReadFailure onRetry={query.refetch} />;
+      return <CardError message={t('dashboard.failed')} onRetry={query.refetch} />;
     }
     return <Text variant="detail">{describeData(query.data) ?? t('common.notAvailable')}</Text>;
   }

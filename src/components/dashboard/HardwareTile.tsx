@@ -5,11 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { DeviceSection } from '../../modules/device/deviceSections';
 import type { Tone } from '../../theme';
+import { CardError } from '../ui/CardError';
 import type { IconName } from '../ui/Icon';
 import { MetricTile } from '../ui/MetricTile';
 import { Skeleton, SkeletonBlock } from '../ui/Skeleton';
 import { Text } from '../ui/Text';
-import { ReadFailure } from './ReadFailure';
 
 interface HardwareTileProps<Data> {
   section: DeviceSection;
@@ -23,13 +23,14 @@ interface HardwareTileProps<Data> {
 /** A tile that shows the state of `query` and opens Device Info at `section`. */
 export function HardwareTile<Data>(props: HardwareTileProps<Data>) {
   const { section, query, children, ...heading } = props;
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const tileProps = { ...heading, testID: `card-${section}` };
 
   if (query.isError) {
     return (
       <MetricTile {...tileProps}>
-        <ReadFailure onRetry={query.refetch} />
+        <CardError message={t('dashboard.failed')} onRetry={query.refetch} />
       </MetricTile>
     );
   }

@@ -2,7 +2,7 @@ import {
   MaterialDesignIcons,
   type MaterialDesignIconsIconName,
 } from '@react-native-vector-icons/material-design-icons/static';
-import { type Tone, useColors } from '../../theme';
+import { getGraphicColor, type Tone, useColors } from '../../theme';
 
 export type IconName = MaterialDesignIconsIconName;
 
@@ -14,5 +14,6 @@ interface IconProps {
 
 /** Decorative: the control or text beside it carries the accessible name. */
 export function Icon({ name, size = 22, tone = 'subtle' }: IconProps) {
-  return <MaterialDesignIcons name={name} size={size} color={useColors()[tone]} aria-hidden />;
+  const color = getGraphicColor(useColors(), tone);
+  return <MaterialDesignIcons name={name} size={size} color={color} aria-hidden />;
 }

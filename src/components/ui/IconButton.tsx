@@ -9,12 +9,18 @@ interface IconButtonProps {
   onPress(): void;
   /** Without the round outlined surface, for use inside a row or a field. */
   isPlain?: boolean;
+  isDisabled?: boolean;
 }
 
-export function IconButton({ icon, label, onPress, isPlain = false }: IconButtonProps) {
+export function IconButton({ icon, label, onPress, isPlain, isDisabled }: IconButtonProps) {
   const styles = useStyles();
   return (
-    <Touchable aria-label={label} onPress={onPress} style={styles.target}>
+    <Touchable
+      aria-label={label}
+      disabled={isDisabled}
+      onPress={onPress}
+      style={[styles.target, isDisabled && styles.disabled]}
+    >
       <View style={!isPlain && styles.surface}>
         <Icon name={icon} tone={isPlain ? 'subtle' : 'strong'} />
       </View>
@@ -29,6 +35,7 @@ const useStyles = createStyleHook(colors => ({
     alignItems: 'center',
     justifyContent: 'center',
   },
+  disabled: { opacity: 0.3 },
   surface: {
     width: 44,
     height: 44,

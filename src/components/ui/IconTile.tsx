@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { applyOpacity, radius, type Tone, useColors } from '../../theme';
+import { applyOpacity, getGraphicColor, radius, type Tone, useColors } from '../../theme';
 import { Icon, type IconName } from './Icon';
 
 interface IconTileProps {
@@ -11,7 +11,7 @@ interface IconTileProps {
 
 /** An icon on a tint of its own colour. */
 export function IconTile({ icon, tone = 'brand', size = 44, isRound = false }: IconTileProps) {
-  const backgroundColor = applyOpacity(useColors()[tone], 0.14);
+  const backgroundColor = applyOpacity(getGraphicColor(useColors(), tone), 0.14);
   const borderRadius = isRound ? radius.round : size * 0.3;
   return (
     <View style={[styles.tile, { width: size, height: size, borderRadius, backgroundColor }]}>

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { createStyleHook, radius, type Tone, useColors } from '../../theme';
+import { createStyleHook, getGraphicColor, radius, type Tone, useColors } from '../../theme';
 
 export interface MeterSegment {
   /** From 0 to 1. */
@@ -18,7 +18,10 @@ export function Meter({ segments }: { segments: MeterSegment[] }) {
         .map(({ fraction, tone = 'brand' }, index) => (
           <View
             key={index}
-            style={[styles.segment, { width: `${fraction * 100}%`, backgroundColor: colors[tone] }]}
+            style={[
+              styles.segment,
+              { width: `${fraction * 100}%`, backgroundColor: getGraphicColor(colors, tone) },
+            ]}
           />
         ))}
     </View>

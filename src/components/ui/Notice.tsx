@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
-import { applyOpacity, layout, radius, spacing, useColors } from '../../theme';
+import { applyOpacity, getGraphicColor, radius, spacing, useColors } from '../../theme';
 import { Icon, type IconName } from './Icon';
+import { InlineAction } from './InlineAction';
 import { Column } from './Stack';
 import { Text } from './Text';
-import { Touchable } from './Touchable';
 
 const DEFAULT_ICONS = {
   informative: 'information-outline',
@@ -23,23 +23,16 @@ interface NoticeProps {
 /** An inline message beside content that stays usable. */
 export function Notice({ tone = 'informative', icon, title, message, action }: NoticeProps) {
   const colors = useColors();
-  const surface = { backgroundColor: colors.chip, borderColor: applyOpacity(colors[tone], 0.3) };
+  const color = getGraphicColor(colors, tone);
+  const surface = { backgroundColor: colors.chip, borderColor: applyOpacity(color, 0.3) };
   return (
     <View style={[styles.notice, surface]} aria-live="polite">
-      <View
-        style={[StyleSheet.absoluteFill, { backgroundColor: applyOpacity(colors[tone], 0.08) }]}
-      />
+      <View style={[StyleSheet.absoluteFill, { backgroundColor: applyOpacity(color, 0.08) }]} />
       <Icon name={icon ?? DEFAULT_ICONS[tone]} size={20} tone={tone} />
       <Column isFlexible>
         {title && <Text variant="value">{title}</Text>}
         <Text>{message}</Text>
-        {action && (
-          <Touchable onPress={action.onPress} style={styles.action}>
-            <Text variant="label" tone="brand">
-              {action.label}
-            </Text>
-          </Touchable>
-        )}
+        {action && <InlineAction {...action} />}
       </Column>
     </View>
   );
@@ -53,12 +46,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.field,
     borderWidth: 1,
     overflow: 'hidden',
-  },
-  action: {
-    alignSelf: 'flex-start',
-    justifyContent: 'center',
-    minWidth: layout.minTouchTarget,
-    minHeight: layout.minTouchTarget,
-    marginBottom: -spacing.sm,
   },
 });

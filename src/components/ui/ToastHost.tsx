@@ -14,12 +14,13 @@ const VISIBLE_WITH_ACTION_MS = 7000;
 const BAR_CLEARANCE = 36;
 const ICONS = { success: 'check', info: 'information-outline', error: 'alert-outline' } as const;
 
-/** Shows the message that `useShowToast` sets, above the tab bar. Mounted once, at the root. */
-export function ToastHost() {
+/** Shows the message that `useShowToast` sets. Mounted once, at the root. */
+export function ToastHost({ isAboveTabBar }: { isAboveTabBar: boolean }) {
   const toast = useOverlayStore(state => state.toast);
   const hideToast = useOverlayStore(state => state.hideToast);
   const styles = useStyles();
-  const { floatingBarTop, sidePadding } = useLayout();
+  const { floatingBarBottom, floatingBarTop, sidePadding } = useLayout();
+  const bottom = isAboveTabBar ? floatingBarTop + BAR_CLEARANCE : floatingBarBottom;
 
   useEffect(() => {
     if (toast) {
@@ -29,13 +30,7 @@ export function ToastHost() {
   }, [toast, hideToast]);
 
   return (
-    <View
-      aria-live="polite"
-      style={[
-        styles.frame,
-        { bottom: floatingBarTop + BAR_CLEARANCE, paddingHorizontal: sidePadding },
-      ]}
-    >
+    <View aria-live="polite" style={[styles.frame, { bottom, paddingHorizontal: sidePadding }]}>
       {toast && <ToastMessage key={toast.message} toast={toast} onHide={hideToast} />}
     </View>
   );

@@ -1,9 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { UsageState } from '../../hooks/usage/UsageState';
-import { Button } from '../ui/Button';
+import { CardError } from '../ui/CardError';
 import { Skeleton } from '../ui/Skeleton';
-import { Text } from '../ui/Text';
 
 interface CardFallbackProps {
   state: UsageState<unknown>;
@@ -14,19 +12,9 @@ interface CardFallbackProps {
 
 /** The content of a card or tile that has no figures: its error and Retry, or its skeleton. */
 export function CardFallback({ state, errorMessage, children }: CardFallbackProps) {
-  const { t } = useTranslation();
-  if (state.status !== 'error') {
-    return <Skeleton>{children}</Skeleton>;
-  }
-  return (
-    <>
-      <Text>{errorMessage}</Text>
-      <Button
-        variant="secondary"
-        icon="refresh"
-        label={t('common.retry')}
-        onPress={state.refetch}
-      />
-    </>
+  return state.status === 'error' ? (
+    <CardError message={errorMessage} onRetry={state.refetch} />
+  ) : (
+    <Skeleton>{children}</Skeleton>
   );
 }

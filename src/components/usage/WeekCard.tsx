@@ -1,11 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useLayout } from '../../hooks/ui/useLayout';
-import { useDayFormatter } from '../../hooks/usage/useDayFormatter';
 import { useLocale } from '../../i18n/LocaleContext';
 import type { DayScreenTime } from '../../modules/usage/screenTime';
-import { layout, spacing } from '../../theme';
-import { Icon } from '../ui/Icon';
+import { spacing } from '../../theme';
 import { IconButton } from '../ui/IconButton';
 import { Column } from '../ui/Stack';
 import { SummaryCard } from '../ui/SummaryCard';
@@ -25,8 +23,7 @@ interface WeekCardProps {
 /** The selected day's duration above the week's bars, which are also the day picker. */
 export function WeekCard({ days, selectedDay, getDurationMs, onSelect }: WeekCardProps) {
   const { t } = useTranslation();
-  const { formatDate, formatDuration } = useLocale();
-  const formatDay = useDayFormatter();
+  const { formatDate, formatDay, formatDuration } = useLocale();
   const weekday = useLayout().isStacked ? 'narrow' : 'short';
   const selectedIndex = days.indexOf(selectedDay);
 
@@ -35,12 +32,14 @@ export function WeekCard({ days, selectedDay, getDurationMs, onSelect }: WeekCar
 
   function renderStepButton(icon: 'chevron-left' | 'chevron-right', label: string, step: number) {
     const day = days[selectedIndex + step];
-    return day ? (
-      <IconButton isPlain icon={icon} label={label} onPress={() => onSelect(day.dayStart)} />
-    ) : (
-      <View style={styles.disabledStep}>
-        <Icon name={icon} />
-      </View>
+    return (
+      <IconButton
+        isPlain
+        icon={icon}
+        label={label}
+        isDisabled={!day}
+        onPress={() => day && onSelect(day.dayStart)}
+      />
     );
   }
 
@@ -67,7 +66,7 @@ export function WeekCard({ days, selectedDay, getDurationMs, onSelect }: WeekCar
               key={day.dayStart}
               role="radio"
               aria-checked={day === selectedDay}
-              aria-label={`${formatDay(day)}: ${formatValue(day)}`}
+              aria-label={`${formatDay(day.dayStart)}: ${formatValue(day)}`}
               onPress={() => onSelect(day.dayStart)}
               style={styles.day}
             >
@@ -89,12 +88,6 @@ export function WeekCard({ days, selectedDay, getDurationMs, onSelect }: WeekCar
 
 const styles = StyleSheet.create({
   stepButtons: { position: 'absolute', top: spacing.xs, right: spacing.xs, flexDirection: 'row' },
-  disabledStep: {
-    width: layout.minTouchTarget,
-    alignItems: 'center',
-    justifyContent: 'center',
-    opacity: 0.3,
-  },
   chart: { marginHorizontal: -spacing.xs },
   day: { flex: 1, paddingTop: CHART_HEIGHT + spacing.sm },
 });

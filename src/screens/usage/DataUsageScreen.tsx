@@ -66,8 +66,8 @@ export function DataUsageScreen() {
 function usePeriodLabel(dayCount: number): string {
   const { t } = useTranslation();
   const { formatDate } = useLocale();
-  const formatDay = (time: number) => formatDate(time, { day: 'numeric', month: 'short' });
+  const formatShortDate = (time: number) => formatDate(time, { day: 'numeric', month: 'short' });
   const now = Date.now();
-  const start = formatDay(getRecentDaysRange(now, dayCount).from);
-  return dayCount === 1 ? start : t('usage.timeRange', { start, end: formatDay(now) });
+  const start = formatShortDate(getRecentDaysRange(now, dayCount).from);
+  return dayCount === 1 ? start : t('usage.timeRange', { start, end: formatShortDate(now) });
 }

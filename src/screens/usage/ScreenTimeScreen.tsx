@@ -12,13 +12,13 @@ import { ScreenTimeRow } from '../../components/usage/ScreenTimeRow';
 import { UsageFallback } from '../../components/usage/UsageFallback';
 import { UsageList } from '../../components/usage/UsageList';
 import { WeekCard } from '../../components/usage/WeekCard';
-import { useDayFormatter } from '../../hooks/usage/useDayFormatter';
 import { useScreenTime } from '../../hooks/usage/useScreenTime';
+import { useLocale } from '../../i18n/LocaleContext';
 import { getDayOrToday } from '../../modules/usage/screenTime';
 
 export function ScreenTimeScreen() {
   const { t } = useTranslation();
-  const formatDay = useDayFormatter();
+  const { formatDay } = useLocale();
   const state = useScreenTime();
   const [dayStart, setDayStart] = useState<number>();
   const title = t('usage.screenTime.title');
@@ -34,7 +34,7 @@ export function ScreenTimeScreen() {
   const day = getDayOrToday(state.value, dayStart);
   const chartHeading = <Text variant="caption">{t('usage.screenTime.byHour')}</Text>;
   return (
-    <Screen header={<StackHeader title={title} subtitle={formatDay(day)} />}>
+    <Screen header={<StackHeader title={title} subtitle={formatDay(day.dayStart)} />}>
       <UsageList
         data={day.apps}
         keyExtractor={app => app.packageName}

@@ -13,8 +13,8 @@ import { UsageFallback } from '../../components/usage/UsageFallback';
 import { UsageList } from '../../components/usage/UsageList';
 import { WeekCard } from '../../components/usage/WeekCard';
 import { useAppsByName } from '../../hooks/apps/useAppList';
-import { useDayFormatter } from '../../hooks/usage/useDayFormatter';
 import { useScreenTime } from '../../hooks/usage/useScreenTime';
+import { useLocale } from '../../i18n/LocaleContext';
 import { getAppScreenTime, getDayOrToday } from '../../modules/usage/screenTime';
 
 export function SessionsScreen({
@@ -22,7 +22,7 @@ export function SessionsScreen({
 }: StaticScreenProps<ReactNavigation.RootParamList['Sessions']>) {
   const { packageName } = route.params;
   const { t } = useTranslation();
-  const formatDay = useDayFormatter();
+  const { formatDay } = useLocale();
   // The screen that opens this one has already read the week.
   const state = useScreenTime({ refetchOnMount: false });
   const [dayStart, setDayStart] = useState(route.params.dayStart);
@@ -43,7 +43,7 @@ export function SessionsScreen({
   const newestSessionsFirst = [...getAppScreenTime(day, packageName).sessions].reverse();
   const count = newestSessionsFirst.length;
   return (
-    <Screen header={<StackHeader {...headerProps} subtitle={formatDay(day)} />}>
+    <Screen header={<StackHeader {...headerProps} subtitle={formatDay(day.dayStart)} />}>
       <UsageList
         data={newestSessionsFirst}
         keyExtractor={session => String(session.start)}
