@@ -33,7 +33,6 @@ export function AppBackupsSection({ packageName }: { packageName: string }) {
         {backups.map(backup => (
           <LinkRow
             key={backup.id}
-            icon="archive-outline"
             title={t('backups.detail.version', { version: getVersionLabel(backup) })}
             description={`${formatDate(backup.createdAt)} · ${formatBytes(backup.sizeBytes)}`}
             accessory={

@@ -115,12 +115,12 @@ export function getDowngradeContent(
     ...getSubjectHeading(subject, tools),
     children: (
       <>
-        <Text>{t('install.downgrade.message', { installedVersion })}</Text>
         <Notice
           tone="critical"
           title={t('install.downgrade.warningTitle')}
           message={t('install.downgrade.warning')}
         />
+        <Text>{t('install.downgrade.message', { installedVersion })}</Text>
       </>
     ),
     footer: (

@@ -1,6 +1,7 @@
 export const backups = {
   title: 'Backups',
-  directory: 'Documents/Kitscope',
+  // The zero-width space lets large text wrap after the slash.
+  directory: 'Documents/\u200bKitscope',
   search: 'Search backups',
   noResults: 'No backups to show',
   storageUsed: 'Storage used',

@@ -76,6 +76,11 @@ export const transferProblems = {
     message:
       'Android’s file picker didn’t work. Check that the Files app is turned on and try again.',
   },
+  grantRefused: {
+    title: 'Can’t import from there',
+    message:
+      'That place only lends its files for a moment. Move them to Documents/Kitscope and import them again.',
+  },
   newerInstalled: {
     title: 'A newer version is installed',
     message:

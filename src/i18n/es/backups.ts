@@ -2,7 +2,8 @@ import type { backups as english } from '../en/backups';
 
 export const backups: typeof english = {
   title: 'Copias',
-  directory: 'Documents/Kitscope',
+  // The zero-width space lets large text wrap after the slash.
+  directory: 'Documents/\u200bKitscope',
   search: 'Buscar copias',
   noResults: 'No hay copias que mostrar',
   storageUsed: 'Espacio usado',

@@ -89,6 +89,11 @@ export const transferProblems: typeof english = {
     message:
       'El selector de archivos de Android no funcionó. Comprueba que la app Archivos esté activada y vuelve a intentarlo.',
   },
+  grantRefused: {
+    title: 'No se puede importar desde ahí',
+    message:
+      'Esa ubicación solo da acceso temporal a sus archivos. Muévelos a Documents/Kitscope y vuelve a importarlos.',
+  },
   newerInstalled: {
     title: 'Hay una versión más reciente instalada',
     message:

@@ -1,7 +1,7 @@
 import type { PickedDocument } from '../../services/DocumentPicker';
 import { getVersionLabel } from '../apps/AppSummary';
 import type { Flow } from '../sharing/Flow';
-import { type Outcome, ProblemError } from '../sharing/Problem';
+import { type Outcome, ProblemError, toProblem } from '../sharing/Problem';
 import { runBatch } from '../sharing/runBatch';
 import type { TransferContext } from '../sharing/TransferContext';
 import type { TransferStep } from '../sharing/TransferStep';
@@ -14,7 +14,11 @@ export interface ImportOutcome extends Outcome {
 }
 
 export function throwPickerProblem(error: unknown): never {
-  throw new ProblemError({ code: 'pickerFailed' }, `The document picker rejected: ${error}`);
+  const isGrantRefused = toProblem(error).code === 'accessDenied';
+  throw new ProblemError(
+    { code: isGrantRefused ? 'grantRefused' : 'pickerFailed' },
+    `The document picker rejected: ${error}`,
+  );
 }
 
 async function importDocuments(

@@ -24,7 +24,8 @@ export type ProblemCode =
   | 'multipleApps'
   // The system's sheets
   | 'shareSheetFailed'
-  | 'pickerFailed';
+  | 'pickerFailed'
+  | 'grantRefused';
 
 /** The cause of a failed share, backup, import or install, which the catalogue explains. */
 export interface Problem {

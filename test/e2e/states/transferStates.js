@@ -58,8 +58,8 @@ const BACKUP_LIST_STATES = [
     name: 'backups-selection',
     async open(preview) {
       await openBackups(preview);
-      await preview.longPressText('Trail Compass');
-      await preview.pressText('Atlas Maps');
+      await preview.longPressText(/^11\.42\.0 · \d+ \D/);
+      await preview.pressButton(preview.t('common.selection.selectAll'));
     },
   },
   {

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { toTextContent } from '../../../dev/sampleData/samplePackageFiles';
+import { FileError } from '../../../src/services/FileError';
 import { listRowTitles } from '../../support/listRowTitles';
 import { eraseBackupIndex, listBackupPaths, listCacheCopies } from '../../support/phoneFiles';
 import {
@@ -147,6 +148,19 @@ test('Back stops the import and releases the grants of the files that it did not
   expect(listRowTitles('backup-row')).toEqual(['Field Notes']);
   expect(phone.files.grants.size).toBe(1);
   expect(listCacheCopies(phone)).toEqual([]);
+});
+
+test.each([
+  ['Can’t import from there', new FileError('accessDenied', 'No persisted grant')],
+  ['Couldn’t open your files', new Error('No activity handles OPEN_DOCUMENT')],
+])('a picker that rejects shows "%s"', async (expectedTitle, error) => {
+  const phone = await createPhoneWithBackups([]);
+  phone.transfers.services.documentPicker.pickPersistentDocuments = () => Promise.reject(error);
+  await renderBackupsTab(phone);
+
+  await pressButton('Import backups');
+
+  expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
 });
 
 test('a cancelled picker lets the next import start', async () => {
