@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { AppSnapshot, AppSummary } from '../modules/apps/AppSummary';
 import { memoizeByServices } from '../services/memoizeByServices';
-import { createStoredValue } from './persistence';
+import { createStoredValue, timeSchema } from './persistence';
 
 const appSummarySchema: z.ZodType<AppSummary> = z.object({
   packageName: z.string(),
@@ -13,8 +13,8 @@ const appSummarySchema: z.ZodType<AppSummary> = z.object({
   isEnabled: z.boolean(),
   isArchived: z.boolean(),
   isReadable: z.boolean(),
-  installedAt: z.number(),
-  updatedAt: z.number(),
+  installedAt: timeSchema,
+  updatedAt: timeSchema,
   sizeBytes: z.number(),
   installerPackageName: z.string().nullable(),
   splitCount: z.number(),

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { createStore } from 'zustand';
 import { type Backup, BACKUP_STATUSES, type BackupIndex } from '../modules/backups/Backup';
 import { memoizeByServices } from '../services/memoizeByServices';
-import { createStoredCollection } from './persistence';
+import { createStoredCollection, timeSchema } from './persistence';
 
 const backupSchema: z.ZodType<Backup> = z.object({
   id: z.number(),
@@ -13,7 +13,7 @@ const backupSchema: z.ZodType<Backup> = z.object({
   filePath: z.string(),
   isBundle: z.boolean(),
   sizeBytes: z.number(),
-  createdAt: z.number(),
+  createdAt: timeSchema,
   sha256: z.string().regex(/^[0-9a-f]{16,64}$/),
   isVerified: z.boolean(),
   iconPath: z.string().nullable(),

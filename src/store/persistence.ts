@@ -21,6 +21,11 @@ export interface StoredCollection<Value> {
   remove(id: string): void;
 }
 
+const MAX_DATE_MS = 8.64e15;
+
+/** Epoch milliseconds within the range that a date formatter accepts. */
+export const timeSchema = z.number().min(-MAX_DATE_MS).max(MAX_DATE_MS);
+
 const envelopeSchema = z.object({ version: z.number(), value: z.unknown() });
 
 function parseJson(text: string): unknown {

@@ -7,12 +7,7 @@ import {
 } from '../modules/updates/UpdateCheck';
 import { RUN_FAILURES, RUN_SCOPES, RUN_STATES, type UpdateRun } from '../modules/updates/UpdateRun';
 import type { KeyValueStorage } from '../services/KeyValueStorage';
-import { createStoredCollection, createStoredValue } from './persistence';
-
-const MAX_DATE_MS = 8.64e15;
-
-/** Epoch milliseconds within the range that a date formatter accepts. */
-const timeSchema = z.number().min(0).max(MAX_DATE_MS);
+import { createStoredCollection, createStoredValue, timeSchema } from './persistence';
 
 const checkSchema: z.ZodType<UpdateCheck> = z.object({
   packageName: z.string(),

@@ -8,6 +8,7 @@ import {
   renderApp,
   restartApp,
 } from '../../support/renderApp';
+import { createPhoneWithBackups } from '../../support/transfers';
 import { NOTES_APP, renderCheckedApps } from '../../support/updatesTab';
 
 const APPS = [
@@ -44,6 +45,16 @@ test('"Has an update" leaves the apps with a newer store version', async () => {
   await enableFilters('Has an update');
 
   expect(listRowTitles('app-row')).toEqual(['Field Notes']);
+});
+
+test('"No backup of this version" keeps an app whose only backup is older', async () => {
+  const backedUpApps = [{ label: 'Atlas' }, { label: 'Reel', versionCode: 1 }];
+  const installedApps = [{ label: 'Atlas' }, { label: 'Reel', versionCode: 2 }];
+  await renderApp(await createPhoneWithBackups(backedUpApps, installedApps));
+
+  await enableFilters('No backup of this version');
+
+  expect(listRowTitles('app-row')).toEqual(['Reel']);
 });
 
 test('a filter persists across a restart', async () => {

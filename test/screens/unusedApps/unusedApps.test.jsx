@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { listRowTitles } from '../../support/listRowTitles';
+import { listBackupPaths } from '../../support/phoneFiles';
 import {
   chooseSystemOption,
   createPhone,
@@ -9,6 +10,7 @@ import {
   pressText,
   renderApp,
 } from '../../support/renderApp';
+import { pressBackInSheet, pressSheetButton } from '../../support/transfers';
 
 const getTimeDaysAgo = dayCount => Date.now() - dayCount * 86_400_000;
 
@@ -97,6 +99,30 @@ test('an app uninstalled from its system page leaves the list', async () => {
   await chooseSystemOption(phone, 'Uninstall');
 
   expect(listRowTitles('unused-row')).toEqual(['Season', 'Month']);
+});
+
+test('"Back up, then uninstall" opens the system page after the backup', async () => {
+  const phone = createUsagePhone(APPS);
+  await openUnusedApps(phone);
+  await pressText('Year');
+
+  await pressButton('Back up, then uninstall');
+  await pressSheetButton('Done');
+
+  expect(listBackupPaths(phone)).toHaveLength(1);
+  expect(phone.systemUi.getPage()).toMatchObject({ title: 'App info', detail: 'com.example.year' });
+});
+
+test('a failed backup does not lead on to the system page', async () => {
+  const phone = createUsagePhone(APPS);
+  phone.monitor.failingMethods.add('syncFile');
+  await openUnusedApps(phone);
+  await pressText('Year');
+
+  await pressButton('Back up, then uninstall');
+  await pressBackInSheet();
+
+  expect(phone.systemUi.getPage()).toBeNull();
 });
 
 test('without usage access the grant card shows, and the list fills in on return', async () => {
