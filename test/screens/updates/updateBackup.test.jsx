@@ -1,11 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { pressButton } from '../../support/renderApp';
+import { pressSheetButton } from '../../support/transfers';
 import { chooseMenuItem, NOTES_APP, renderCheckedApps } from '../../support/updatesTab';
 
 async function backUpFromMenu() {
   const phone = await renderCheckedApps([NOTES_APP]);
   await chooseMenuItem('Field Notes', 'Back up 2.3.9 first');
-  await pressButton('Done');
+  await pressSheetButton('Done');
   return phone;
 }
 
