@@ -1,7 +1,9 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { Modal } from 'react-native';
 import { createSampleApp } from '../../dev/sampleData/createSampleApp';
 import { createFakePhone } from '../../dev/standIns/createFakePhone';
 import { App } from '../../src/App';
+import { DOUBLE_TAP_WINDOW_MS } from '../../src/hooks/ui/useDoubleTapGuard';
 
 /** A fake phone with one app per entry of `appOptions` (see `createSampleApp`). */
 export function createPhone(appOptions = []) {
@@ -50,7 +52,11 @@ export async function chooseSystemOption(phone, label) {
   await applyChange(() => phone.systemUi.chooseOption(label));
 }
 
+/** A sheet ignores touches at first, so a press in one waits as a user's would. */
 export async function pressElement(element) {
+  if (screen.UNSAFE_queryAllByType(Modal).length > 0) {
+    await advanceTime(DOUBLE_TAP_WINDOW_MS);
+  }
   fireEvent.press(element);
   await flushUpdates();
 }

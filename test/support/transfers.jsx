@@ -2,10 +2,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { Modal } from 'react-native';
 import { createSampleApp } from '../../dev/sampleData/createSampleApp';
 import { storeSampleBackup } from '../../dev/sampleData/storeSampleBackup';
-import { DOUBLE_TAP_WINDOW_MS } from '../../src/components/sharing/FlowSheet';
 import { createProcess } from './createProcess';
 import {
-  advanceTime,
   applyChange,
   createPhone,
   flushUpdates,
@@ -25,15 +23,13 @@ export function slowDownStorage(phone) {
   phone.files.volume.state.bytesPerSecond = 3000;
 }
 
-/** Presses a button of the topmost sheet or dialog, once its step accepts input. */
+/** Presses a button of the topmost sheet or dialog. */
 export async function pressSheetButton(name) {
-  await advanceTime(DOUBLE_TAP_WINDOW_MS);
   await pressElement(screen.getAllByRole('button', { name }).at(-1));
 }
 
 /** Android delivers Back to the topmost modal window. */
 export async function pressBackInSheet() {
-  await advanceTime(DOUBLE_TAP_WINDOW_MS);
   fireEvent(screen.UNSAFE_getAllByType(Modal).at(-1), 'requestClose');
   await flushUpdates();
 }

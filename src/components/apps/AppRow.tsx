@@ -6,6 +6,7 @@ import { useSetting } from '../../hooks/settings/useSetting';
 import { useAvailableVersion } from '../../hooks/updates/useAvailableVersion';
 import { useLocale } from '../../i18n/LocaleContext';
 import { type AppSummary, getVersionLabel, isPlaceholderTime } from '../../modules/apps/AppSummary';
+import { joinFacts } from '../../utils/joinFacts';
 import { Badge } from '../ui/Badge';
 import { ListRow } from '../ui/ListRow';
 import { Text } from '../ui/Text';
@@ -41,7 +42,7 @@ function AppRowContent({ app }: { app: AppSummary }) {
         {packageName}
       </Text>
       <Text variant="detail" tone="body" numberOfLines={3}>
-        {facts.join(' · ')}
+        {joinFacts(facts)}
       </Text>
     </ListRow>
   );

@@ -5,6 +5,7 @@ import { useBackups } from '../../hooks/backups/useBackups';
 import { useLocale } from '../../i18n/LocaleContext';
 import { getVersionLabel } from '../../modules/apps/AppSummary';
 import { groupBackups } from '../../modules/backups/groupBackups';
+import { joinFacts } from '../../utils/joinFacts';
 import { Badge } from '../ui/Badge';
 import { LinkRow } from '../ui/MenuRow';
 import { RowGroup } from '../ui/RowGroup';
@@ -34,7 +35,7 @@ export function AppBackupsSection({ packageName }: { packageName: string }) {
           <LinkRow
             key={backup.id}
             title={t('backups.detail.version', { version: getVersionLabel(backup) })}
-            description={`${formatDate(backup.createdAt)} · ${formatBytes(backup.sizeBytes)}`}
+            description={joinFacts([formatDate(backup.createdAt), formatBytes(backup.sizeBytes)])}
             accessory={
               backup.status === 'ok' && backup.versionCode === installedApp?.versionCode ? (
                 <Badge label={t('backups.badge.installed')} tone="positive" />

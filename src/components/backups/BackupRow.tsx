@@ -6,6 +6,7 @@ import { useLocale } from '../../i18n/LocaleContext';
 import { getVersionLabel } from '../../modules/apps/AppSummary';
 import type { Backup } from '../../modules/backups/Backup';
 import { spacing } from '../../theme';
+import { joinFacts } from '../../utils/joinFacts';
 import { Badge } from '../ui/Badge';
 import { ListRow } from '../ui/ListRow';
 import { Text } from '../ui/Text';
@@ -40,7 +41,7 @@ export function BackupRow({ backup, isNested, isSelected, onOpen, onToggle }: Ba
         longPress={{ label: t('common.selection.select'), onLongPress: onToggle }}
       >
         <Text variant="detail" numberOfLines={3}>
-          {[getVersionLabel(backup), date, formatBytes(backup.sizeBytes)].join(' · ')}
+          {joinFacts([getVersionLabel(backup), date, formatBytes(backup.sizeBytes)])}
         </Text>
       </ListRow>
     </View>

@@ -1,22 +1,17 @@
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 import { type BackupAction, useBackupActions } from '../../hooks/backups/useBackupActions';
 import { useLocale } from '../../i18n/LocaleContext';
 import { type Backup, sumStoredBytes } from '../../modules/backups/Backup';
 import { SelectionBar } from '../ui/SelectionBar';
 
-/** Below this width, a labelled Restore button leaves no room for the total size. */
-const MIN_LABELLED_WIDTH = 380;
-
 export function BackupSelectionBar({ backups, onDone }: { backups: Backup[]; onDone(): void }) {
   const { t } = useTranslation();
   const { formatByteTotal } = useLocale();
   const actions = useBackupActions();
-  const hasRoomForLabel = useWindowDimensions().width >= MIN_LABELLED_WIDTH;
   const buttons = [
     { name: 'delete', icon: 'trash-can-outline', variant: 'destructive' },
     { name: 'share', icon: 'share-variant', variant: 'secondary' },
-    { name: 'restore', icon: 'backup-restore', variant: hasRoomForLabel ? 'primary' : 'secondary' },
+    { name: 'restore', icon: 'backup-restore', variant: 'primary' },
   ] as const;
 
   /** Keeps the selection after a cancel or a failure, so that the user can try again. */

@@ -4,6 +4,7 @@ import { useDescribeProblem } from '../../hooks/sharing/useSheetTools';
 import { useLocale } from '../../i18n/LocaleContext';
 import { getVersionLabel } from '../../modules/apps/AppSummary';
 import type { Backup } from '../../modules/backups/Backup';
+import { joinFacts } from '../../utils/joinFacts';
 import { BottomSheet } from '../ui/BottomSheet';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
@@ -58,7 +59,7 @@ export function BackupSheet({ backup, onClose }: { backup: Backup; onClose(): vo
   return (
     <BottomSheet
       title={backup.label}
-      subtitle={facts.join(' · ')}
+      subtitle={joinFacts(facts)}
       leading={<FileIcon path={backup.iconPath} />}
       onClose={onClose}
       footer={buttons}

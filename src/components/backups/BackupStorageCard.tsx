@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useBackupStorage } from '../../hooks/backups/useBackups';
 import { useLocale } from '../../i18n/LocaleContext';
 import { type Backup, sumStoredBytes } from '../../modules/backups/Backup';
+import { joinFacts } from '../../utils/joinFacts';
 import { Meter } from '../ui/Meter';
 import { SummaryCard } from '../ui/SummaryCard';
 import { Text } from '../ui/Text';
@@ -27,7 +28,7 @@ export function BackupStorageCard({ backups }: { backups: Backup[] }) {
     <SummaryCard caption={t('backups.storageUsed')}>
       <Text variant="figure">{formatBytes(backupBytes)}</Text>
       <Meter segments={[...segments]} />
-      <Text variant="detail">{facts.join(' · ')}</Text>
+      <Text variant="detail">{joinFacts(facts)}</Text>
     </SummaryCard>
   );
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useUnusedApps } from '../../hooks/unusedApps/useUnusedApps';
 import { useLocale } from '../../i18n/LocaleContext';
 import { SHORTEST_PERIOD_DAYS } from '../../modules/unusedApps/UnusedApp';
+import { joinFacts } from '../../utils/joinFacts';
 import { LinkRow } from '../ui/MenuRow';
 import { RowGroup } from '../ui/RowGroup';
 
@@ -44,6 +45,6 @@ function useUnusedAppsSummary(): string {
   }
   const count = unusedApps.length;
   return count > 0
-    ? `${t('unusedApps.summary', { count, days })} · ${formatBytes(totalBytes)}`
+    ? joinFacts([t('unusedApps.summary', { count, days }), formatBytes(totalBytes)])
     : t('unusedApps.none', { days });
 }

@@ -1,8 +1,8 @@
 import { useInstallFlowStore } from '../../hooks/sharing/useFlowStores';
 import { useSheetTools } from '../../hooks/sharing/useSheetTools';
 import type { InstallStep } from '../../modules/install/InstallStep';
-import { FlowSheet } from '../sharing/FlowSheet';
 import { getProblemContent, type SheetContent } from '../sharing/sheetContent';
+import { BottomSheet } from '../ui/BottomSheet';
 import {
   getConfirmContent,
   getDowngradeContent,
@@ -21,7 +21,7 @@ export function InstallSheet({ step }: { step: InstallStep }) {
       case 'reading':
       case 'verifying':
       case 'installing':
-        return getWorkingContent(step, tools);
+        return { ...getWorkingContent(step, tools), isBusy: true };
       case 'confirm':
         return getConfirmContent(step, tools);
       case 'permission':
@@ -37,5 +37,5 @@ export function InstallSheet({ step }: { step: InstallStep }) {
     }
   }
 
-  return <FlowSheet {...getContent()} stepName={step.name} onClose={closeFlow} />;
+  return <BottomSheet {...getContent()} contentKey={step.name} onClose={closeFlow} />;
 }

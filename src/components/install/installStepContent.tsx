@@ -1,6 +1,7 @@
 import type { SheetTools } from '../../hooks/sharing/useSheetTools';
 import { getVersionLabel } from '../../modules/apps/AppSummary';
 import type { InstallStep, InstallSubject } from '../../modules/install/InstallStep';
+import { joinFacts } from '../../utils/joinFacts';
 import { FileIcon } from '../backups/FileIcon';
 import { getSummaryContent, type SheetContent, type StepNamed } from '../sharing/sheetContent';
 import { Button } from '../ui/Button';
@@ -20,7 +21,7 @@ function getSubjectHeading(subject: InstallSubject, { t, locale }: SheetTools) {
   }
   return {
     title: subject.label,
-    subtitle: facts.join(' · '),
+    subtitle: joinFacts(facts),
     leading: <FileIcon path={subject.iconPath} />,
   };
 }

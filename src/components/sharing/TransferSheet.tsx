@@ -9,7 +9,7 @@ import {
   getImportSummaryContent,
   getReplaceQuestionContent,
 } from '../backups/backupStepContent';
-import { FlowSheet } from './FlowSheet';
+import { BottomSheet } from '../ui/BottomSheet';
 import { getProblemContent, type SheetContent } from './sheetContent';
 import {
   getProgressContent,
@@ -38,7 +38,7 @@ export function TransferSheet({ step }: { step: TransferStep }) {
       case 'replaceQuestion':
         return getReplaceQuestionContent(step, tools);
       case 'progress':
-        return getProgressContent(step, tools);
+        return { ...getProgressContent(step, tools), isBusy: true };
       case 'backupSummary':
         return getBackupSummaryContent(step, tools);
       case 'importSummary':
@@ -48,5 +48,5 @@ export function TransferSheet({ step }: { step: TransferStep }) {
     }
   }
 
-  return <FlowSheet {...getContent()} stepName={step.name} onClose={tools.closeSheet} />;
+  return <BottomSheet {...getContent()} contentKey={step.name} onClose={tools.closeSheet} />;
 }

@@ -3,16 +3,15 @@ import { Animated, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useEntranceStyle } from '../../hooks/ui/useAnimatedProgress';
 import { createStyleHook, radius, spacing } from '../../theme';
-import { Overlay } from './Overlay';
+import { Overlay, type OverlayOptions } from './Overlay';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
 
-interface BottomSheetProps {
+interface BottomSheetProps extends OverlayOptions {
   title: string;
   subtitle?: string;
   /** An app icon or an icon tile before the title. */
   leading?: ReactNode;
-  onClose(): void;
   /** Scrolls with the title when the sheet is taller than the screen. */
   children?: ReactNode;
   /** Buttons that stay visible below the scrolling content. */
@@ -21,12 +20,12 @@ interface BottomSheetProps {
 
 /** Shows while it is mounted. */
 export function BottomSheet(props: BottomSheetProps) {
-  const { title, subtitle, leading, onClose, children, footer } = props;
+  const { title, subtitle, leading, children, footer, ...overlayOptions } = props;
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const entranceStyle = useEntranceStyle(80);
   return (
-    <Overlay label={title} onClose={onClose}>
+    <Overlay label={title} {...overlayOptions}>
       <View style={[styles.frame, { paddingTop: insets.top + spacing.xxxl }]}>
         <Animated.View
           style={[styles.sheet, { paddingBottom: insets.bottom + spacing.xl }, entranceStyle]}

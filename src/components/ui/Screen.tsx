@@ -17,8 +17,10 @@ export function Screen({ header, children }: ScreenProps) {
   const { sidePadding } = useLayout();
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
-      <View style={[styles.circle, styles.topCircle]} />
-      <View style={[styles.circle, styles.bottomCircle]} />
+      <View style={styles.backdrop}>
+        <View style={[styles.circle, styles.topCircle]} />
+        <View style={[styles.circle, styles.bottomCircle]} />
+      </View>
       {header && <View style={[styles.header, { paddingHorizontal: sidePadding }]}>{header}</View>}
       {children}
     </View>
@@ -26,8 +28,9 @@ export function Screen({ header, children }: ScreenProps) {
 }
 
 const useStyles = createStyleHook(colors => ({
-  screen: { flex: 1, overflow: 'hidden', backgroundColor: colors.screen },
-  circle: { position: 'absolute', borderRadius: radius.round, pointerEvents: 'none' },
+  screen: { flex: 1, backgroundColor: colors.screen },
+  backdrop: { position: 'absolute', inset: 0, overflow: 'hidden', pointerEvents: 'none' },
+  circle: { position: 'absolute', borderRadius: radius.round },
   topCircle: { top: -120, right: -60, width: 260, height: 260, backgroundColor: colors.topGlow },
   bottomCircle: {
     bottom: 120,

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useLayoutEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useBackButton } from '../../hooks/ui/useBackButton';
 import { useLayout } from '../../hooks/ui/useLayout';
 import { radius, spacing } from '../../theme';
@@ -58,6 +58,8 @@ interface SelectionBarProps {
 }
 
 const MAX_LABELLED_ACTIONS = 2;
+/** Below this width, even one labelled action among more leaves no room for the total size. */
+const MIN_CROWDED_LABEL_WIDTH = 380;
 
 /** Takes the position of the tab bar while it is mounted. */
 export function SelectionBar({ totalSize, itemCount, warning, actions }: SelectionBarProps) {
@@ -69,6 +71,7 @@ export function SelectionBar({ totalSize, itemCount, warning, actions }: Selecti
     return () => navigation.setOptions({ tabBarStyle: undefined });
   }, [navigation]);
 
+  const isNarrow = useWindowDimensions().width < MIN_CROWDED_LABEL_WIDTH;
   const isCrowded = actions.length > MAX_LABELLED_ACTIONS;
   return (
     <FloatingBar style={styles.bar}>
@@ -90,7 +93,7 @@ export function SelectionBar({ totalSize, itemCount, warning, actions }: Selecti
           </Text>
         </Column>
         {actions.map(({ icon, ...action }) => {
-          const isIconOnly = isStacked || (isCrowded && action.variant !== 'primary');
+          const isIconOnly = isStacked || (isCrowded && (isNarrow || action.variant !== 'primary'));
           return (
             <Button
               key={action.label}

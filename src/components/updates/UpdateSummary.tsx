@@ -1,6 +1,6 @@
-import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useDoubleTapGuard } from '../../hooks/ui/useDoubleTapGuard';
 import { useUpdateRunner, useUpdateStore } from '../../hooks/updates/useUpdateStore';
 import { useLocale } from '../../i18n/LocaleContext';
 import type { UpdateOverview } from '../../modules/updates/buildUpdateOverview';
@@ -11,8 +11,6 @@ import { ProgressBar } from '../ui/ProgressBar';
 import { Column, Row } from '../ui/Stack';
 import { SummaryCard } from '../ui/SummaryCard';
 import { Text } from '../ui/Text';
-
-const DOUBLE_TAP_TIMEOUT_MS = 300;
 
 /** The card that leads the tab: the progress of a run, or the results and "Check all". */
 export function UpdateSummary({ overview }: { overview: UpdateOverview }) {
@@ -50,11 +48,7 @@ function RunProgress({ run: { done, total } }: { run: UpdateRun }) {
 function CancelButton() {
   const { t } = useTranslation();
   const { cancelRun } = useUpdateRunner();
-  const [isDisabled, setIsDisabled] = useState(true);
-  useEffect(() => {
-    const timer = setTimeout(() => setIsDisabled(false), DOUBLE_TAP_TIMEOUT_MS);
-    return () => clearTimeout(timer);
-  }, []);
+  const isDisabled = useDoubleTapGuard();
   return (
     <Button
       variant="secondary"

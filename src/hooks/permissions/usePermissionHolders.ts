@@ -29,7 +29,6 @@ export function usePermissionHolders() {
       ? (type: PermissionType) => listHoldingApps(type, holders, apps)
       : undefined,
     isError,
-    isListingFailed,
     refetch,
   };
 }

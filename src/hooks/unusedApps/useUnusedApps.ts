@@ -19,10 +19,9 @@ export function useUnusedApps(periodDays: number) {
   const unusedApps = data?.filter(unusedApp => isUnusedFor(unusedApp, periodDays, Date.now()));
   return {
     /** Undefined while loading, after a failure, and without usage access. */
-    unusedApps: isError ? undefined : unusedApps,
+    unusedApps: isError || isListingFailed ? undefined : unusedApps,
     totalBytes: sumBy(unusedApps ?? [], unusedApp => unusedApp.totalBytes),
     isDenied: data === null,
-    isListingFailed,
     isError,
     refetch,
   };

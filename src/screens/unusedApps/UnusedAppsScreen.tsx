@@ -1,14 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppIcon } from '../../components/apps/AppIcon';
-import { AppListFailure } from '../../components/apps/AppListProblem';
+import { AppQueryFallback } from '../../components/apps/AppQueryFallback';
 import { ChipGroup } from '../../components/ui/Chip';
-import { EmptyState, ErrorState } from '../../components/ui/EmptyState';
+import { EmptyState } from '../../components/ui/EmptyState';
 import { ListRow } from '../../components/ui/ListRow';
 import { Screen } from '../../components/ui/Screen';
 import { StackHeader } from '../../components/ui/ScreenHeader';
 import { ListHeader, ScreenList } from '../../components/ui/ScreenScroll';
-import { SkeletonRows } from '../../components/ui/Skeleton';
 import { SummaryCard } from '../../components/ui/SummaryCard';
 import { Text } from '../../components/ui/Text';
 import { LastUsedText } from '../../components/unusedApps/LastUsedText';
@@ -85,23 +84,17 @@ export function UnusedAppsScreen() {
 
 function Placeholder({ query, days }: { query: ReturnType<typeof useUnusedApps>; days: number }) {
   const { t } = useTranslation();
-  if (query.isListingFailed) {
-    return <AppListFailure />;
-  }
-  if (query.isError) {
-    return (
-      <ErrorState
-        title={t('unusedApps.failedTitle')}
-        message={t('unusedApps.failedMessage')}
-        onRetry={query.refetch}
-      />
-    );
-  }
   if (query.isDenied) {
     return <UsageAccessCard />;
   }
   if (!query.unusedApps) {
-    return <SkeletonRows />;
+    return (
+      <AppQueryFallback
+        query={query}
+        errorTitle={t('unusedApps.failedTitle')}
+        errorMessage={t('unusedApps.failedMessage')}
+      />
+    );
   }
   return (
     <EmptyState

@@ -178,6 +178,18 @@ describe('during the copy', () => {
     expect(listCacheCopies(phone)).toEqual([]);
   });
 
+  test('a stray touch outside the sheet does not cancel the backup', async () => {
+    const phone = createPhone([NOTES]);
+    slowDownStorage(phone);
+    await renderApp(phone);
+    await startBackup(['Field Notes']);
+
+    await pressSheetButton('Dismiss');
+    await advanceTime(10_000);
+
+    expect(listBackupPaths(phone)).toEqual([expect.stringMatching(/\.apk$/)]);
+  });
+
   test('a double tap neither repeats nor cancels the backup', async () => {
     const phone = createPhone([NOTES]);
     slowDownStorage(phone);

@@ -1,4 +1,4 @@
-import { screen, within } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 import { Image } from 'react-native';
 import { FileError } from '../../../src/services/FileError';
 import { listRowTitles } from '../../support/listRowTitles';
@@ -141,6 +141,19 @@ describe('deleting', () => {
 });
 
 describe('multi-select', () => {
+  test('the second tap of a double tap does not confirm a deletion', async () => {
+    const phone = await openBackups([NOTES]);
+    await selectRows(['Field Notes']);
+    await pressButton('Delete');
+
+    await applyChange(() =>
+      fireEvent.press(screen.getAllByRole('button', { name: 'Delete' }).at(-1)),
+    );
+
+    expect(screen.getByText('Delete this backup?')).toBeOnTheScreen();
+    expect(listBackupPaths(phone)).toHaveLength(1);
+  });
+
   test('deletes the selected backups after one confirmation', async () => {
     await openBackups([NOTES, ATLAS, { label: 'Loop' }]);
     await selectRows(['Field Notes', 'Atlas Maps']);

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { DOUBLE_TAP_WINDOW_MS } from '../../../src/hooks/ui/useDoubleTapGuard';
 import {
   advanceTime,
   flushUpdates,
@@ -21,7 +22,7 @@ const TWO_FAST_FOUR_STALLED = createAppOptions(6, index =>
 );
 
 async function cancelRun() {
-  await advanceTime(300);
+  await advanceTime(DOUBLE_TAP_WINDOW_MS);
   await pressButton('Cancel');
 }
 
