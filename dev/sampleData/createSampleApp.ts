@@ -1,7 +1,7 @@
 import { STORE_PACKAGE_NAME } from '../../src/modules/apps/installers';
 import type { InstalledApp, PermissionEntry } from '../../src/services/bridge/packages';
 
-export const SYSTEM_IMAGE_TIME = Date.UTC(2009, 0, 1);
+const SYSTEM_IMAGE_TIME = Date.UTC(2009, 0, 1);
 
 const SPLIT_FILE_NAMES = ['arm64_v8a', 'en', 'xxhdpi', 'es'].map(id => `split_config.${id}.apk`);
 

@@ -15,8 +15,6 @@ export interface FakeStoreEntry extends Partial<Omit<StoreListing, 'status'>> {
   failure?: StoreLookupErrorKind | 'stalled';
 }
 
-export type FakeStore = ReturnType<typeof createFakeStore>;
-
 /** A table of listings by package name. A package that is not in the table is not listed. */
 export function createFakeStore(system: FakeSystem) {
   const entries = new Map<string, FakeStoreEntry>();

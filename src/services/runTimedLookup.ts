@@ -1,6 +1,6 @@
 import { type StoreListing, StoreLookupError } from './StoreVersionSource';
 
-export const LOOKUP_TIMEOUT_MS = 10_000;
+const LOOKUP_TIMEOUT_MS = 10_000;
 
 interface TimedLookupOptions {
   signal?: AbortSignal;

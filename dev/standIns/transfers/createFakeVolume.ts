@@ -17,8 +17,6 @@ interface StoredFile {
   isSynced: boolean;
 }
 
-export type FakeVolume = ReturnType<typeof createFakeVolume>;
-
 /** The phone's storage: files, directories, free space and write speed. */
 export function createFakeVolume() {
   const files = new Map<string, StoredFile>();

@@ -13,7 +13,6 @@ export const common = {
   appCount_one: '{{count, number}} app',
   appCount_other: '{{count, number}} apps',
   today: 'Today',
-  yesterday: 'Yesterday',
   todayAt: 'today, {{time}}',
   yesterdayAt: 'yesterday, {{time}}',
   hoursMinutes: '{{hours}}h {{minutes}}m',

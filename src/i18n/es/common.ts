@@ -15,7 +15,6 @@ export const common: typeof english = {
   appCount_one: '{{count, number}} app',
   appCount_other: '{{count, number}} apps',
   today: 'Hoy',
-  yesterday: 'Ayer',
   todayAt: 'hoy, {{time}}',
   yesterdayAt: 'ayer, {{time}}',
   hoursMinutes: '{{hours}} h {{minutes}} min',

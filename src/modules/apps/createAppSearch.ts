@@ -7,25 +7,25 @@ interface Searchable {
 
 /**
  * Returns a function that finds the `apps` whose label or package name contains a query, ignoring
- * case and accents, in their given order. The text is normalised once, on the first query.
+ * case and accents, in their given order. The text is normalised once, on the first query, and a
+ * query that extends the previous one scans only its matches.
  */
 export function createAppSearch<App extends Searchable>(apps: App[]): (query: string) => App[] {
   let entries: { app: App; text: string }[] | undefined;
-  return query => {
-    const normalizedQuery = normalizeSearchText(query);
-    if (normalizedQuery === '') {
+  let previous: { query: string; matches: { app: App; text: string }[] } | undefined;
+
+  return typedQuery => {
+    const query = normalizeSearchText(typedQuery);
+    if (query === '') {
       return apps;
     }
     entries ??= apps.map(app => ({
       app,
       text: normalizeSearchText(`${app.label}\n${app.packageName}`),
     }));
-    const matches: App[] = [];
-    for (const { app, text } of entries) {
-      if (text.includes(normalizedQuery)) {
-        matches.push(app);
-      }
-    }
-    return matches;
+    const candidates = previous && query.includes(previous.query) ? previous.matches : entries;
+    const matches = candidates.filter(entry => entry.text.includes(query));
+    previous = { query, matches };
+    return matches.map(entry => entry.app);
   };
 }

@@ -4,11 +4,10 @@ import { isInstalledOutsideStore } from './installers';
 export const APP_KINDS = ['user', 'system', 'all'] as const;
 export const APP_FILTERS = ['hasUpdate', 'notFromStore', 'disabled', 'noBackup'] as const;
 
-export type AppKind = (typeof APP_KINDS)[number];
 export type AppFilter = (typeof APP_FILTERS)[number];
 
 interface FilterCriteria {
-  kind: AppKind;
+  kind: (typeof APP_KINDS)[number];
   /** An app must pass all of them. */
   filters: AppFilter[];
   hasUpdate(app: AppSummary): boolean;

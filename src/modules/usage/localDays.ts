@@ -1,6 +1,6 @@
 import type { TimeRange } from '../../services/bridge/usage';
 
-export const HOURS_PER_DAY = 24;
+const HOURS_PER_DAY = 24;
 
 /**
  * The first instant of the local calendar day that is `dayOffset` days after the day of `time`.

@@ -39,7 +39,7 @@ test('one result renders only the affected row on Updates', async () => {
   expect(listRenderedTitles('update-row')).toEqual(['App 3']);
 });
 
-test('one result renders no other row on Apps', async () => {
+test('one result renders only the affected row on Apps', async () => {
   await startRunWithOneResult();
   await openTab('Apps');
   listRowSpy.mockClear();
