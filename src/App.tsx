@@ -1,4 +1,5 @@
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { IncomingFileListener } from './components/install/IncomingFileListener';
 import { ErrorBoundary } from './components/root/ErrorBoundary';
 import { LocaleProvider } from './components/root/LocaleProvider';
 import { QueryProvider } from './components/root/QueryProvider';
@@ -10,6 +11,7 @@ import { ServicesContext } from './services/ServicesContext';
 export function App({ services }: { services: Services }) {
   return (
     <ServicesContext value={services}>
+      <IncomingFileListener />
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <QueryProvider>
           <LocaleProvider>

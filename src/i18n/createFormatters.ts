@@ -5,11 +5,14 @@ import { scaleBytes } from '../utils/scaleBytes';
 
 export type Formatters = ReturnType<typeof createFormatters>;
 
-/** Caches by options, because constructing an `Intl` formatter is slow on Hermes. */
+/**
+ * Caches by options, because constructing an `Intl` formatter is slow on Hermes. A formatter keeps
+ * the time zone that it was created in, so the device's offset is part of the key.
+ */
 function memoizeByOptions<Options, Formatter>(createFormatter: (options: Options) => Formatter) {
   const formatters = new Map<string, Formatter>();
   return (options: Options): Formatter => {
-    const key = JSON.stringify(options);
+    const key = JSON.stringify([options, new Date().getTimezoneOffset()]);
     const formatter = formatters.get(key) ?? createFormatter(options);
     formatters.set(key, formatter);
     return formatter;
@@ -70,8 +73,8 @@ export function createFormatters({ languageTag, uses24HourClock }: DeviceLocale,
   }
 
   /** For use inside a sentence: "today, 21:14", "yesterday, 21:14" or "3 Jan 2027, 21:14". */
-  function formatRelativeDateTime(time: number): string {
-    const today = dayjs();
+  function formatRelativeDateTime(time: number, now = Date.now()): string {
+    const today = dayjs(now);
     if (today.isSame(time, 'day')) {
       return t('common.todayAt', { time: formatTime(time) });
     }

@@ -16,13 +16,17 @@ interface FlowState<Step> {
    */
   runFlow<Result>(run: (flow: Flow<Step>) => Promise<Result>): Promise<Result | undefined>;
   closeFlow(): void;
+  /** Resolves when the flow that is open now has closed. */
+  waitUntilClosed(): Promise<unknown>;
 }
 
 function createFlowStore<Step>() {
   let openFlow: Flow<Step | FailedStep> | null = null;
+  let closing: Promise<unknown> = Promise.resolve();
   return createStore<FlowState<Step>>(set => ({
     step: null,
     closeFlow: () => openFlow?.close(),
+    waitUntilClosed: () => closing,
     async runFlow<Result>(run: (flow: Flow<Step>) => Promise<Result>) {
       if (openFlow) {
         return undefined;
@@ -48,7 +52,7 @@ function createFlowStore<Step>() {
       };
       openFlow = flow;
 
-      const closing = new Promise(resolve => signal.addEventListener('abort', resolve));
+      closing = new Promise(resolve => signal.addEventListener('abort', resolve));
       let result: Result | undefined;
       run(flow).then(
         value => (result = value),

@@ -1,5 +1,6 @@
 import type { Backup } from '../modules/backups/Backup';
 import { throwPickerProblem } from '../modules/backups/importBackups';
+import { isInstallInProgress } from '../modules/install/InstallStep';
 import { installReceivedFile, runReceiveFlow } from '../modules/install/runReceiveFlow';
 import { runRestoreFlow } from '../modules/install/runRestoreFlow';
 import { memoizeByServices } from '../services/memoizeByServices';
@@ -9,8 +10,8 @@ import { getTransferContext } from './transferContext';
 /** The entry points of the restore and receive flows. Each resolves when its sheet has closed. */
 export const getInstallActions = memoizeByServices(services => {
   const context = getTransferContext(services);
-  const { runFlow, closeFlow } = getInstallFlowStore(services).getState();
-  let hasLaunched = false;
+  const store = getInstallFlowStore(services);
+  const { runFlow, closeFlow, waitUntilClosed } = store.getState();
 
   /** Resolves to whether every backup was installed. */
   async function restoreBackups(backups: Backup[]): Promise<boolean> {
@@ -18,9 +19,14 @@ export const getInstallActions = memoizeByServices(services => {
     return outcomes?.every(outcome => outcome.problem === null) ?? false;
   }
 
-  /** Replaces an open flow, so that the sheet is never about another file than the one opened. */
+  /** Waits for an install in progress, and replaces a sheet that has none. */
   async function receiveFile(uri: string): Promise<void> {
-    closeFlow();
+    if (!isInstallInProgress(store.getState().step)) {
+      closeFlow();
+    }
+    while (store.getState().step !== null) {
+      await waitUntilClosed();
+    }
     await runFlow(flow => runReceiveFlow(context, flow, uri));
   }
 
@@ -45,14 +51,17 @@ export const getInstallActions = memoizeByServices(services => {
     }
   }
 
-  /** Opens the file that launched the app, or continues an install that a kill interrupted. */
+  /**
+   * Opens the file that launched the activity, or continues an install that a kill interrupted.
+   * The process, and an open flow with it, can outlive an activity.
+   */
   async function handleLaunch(): Promise<void> {
-    if (hasLaunched) {
-      return;
-    }
-    hasLaunched = true;
     const uri = await services.incomingFiles.getLaunchUri().catch(() => null);
-    await (uri ? receiveFile(uri) : resumePendingInstall());
+    if (uri) {
+      await receiveFile(uri);
+    } else if (store.getState().step === null) {
+      await resumePendingInstall();
+    }
   }
 
   return { restoreBackups, receiveFile, pickAndReceiveFile, handleLaunch };

@@ -1,3 +1,4 @@
+import { execFileSync } from 'node:child_process';
 import { createFormatters } from '../../src/i18n/createFormatters';
 import { createI18n } from '../../src/i18n/createI18n';
 
@@ -41,4 +42,19 @@ test.each([
   const time = new Date(2027, 0, 9, 21, 14).getTime();
 
   expect(getFormatters('en-US', uses24HourClock).formatTime(time)).toMatch(expectedPattern);
+});
+
+test('formatTime follows a change of the time zone', () => {
+  // Jest ignores a change of `TZ`, so it is made in a process of its own.
+  const script = `
+    const { createFormatters } = require('./src/i18n/createFormatters');
+    const { formatTime } = createFormatters({ languageTag: 'en-GB', uses24HourClock: true });
+    for (const timeZone of ['Europe/London', 'Europe/Madrid']) {
+      process.env.TZ = timeZone;
+      console.log(formatTime(Date.UTC(2027, 0, 11, 12)));
+    }`;
+
+  const output = execFileSync(process.execPath, ['--require', 'tsx/cjs', '--eval', script]);
+
+  expect(String(output).trim().split('\n')).toEqual(['12:00', '13:00']);
 });

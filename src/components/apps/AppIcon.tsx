@@ -6,6 +6,8 @@ import { IconTile } from '../ui/IconTile';
 
 const DEFAULT_SIZE = 44;
 
+const getShape = (size: number) => ({ width: size, height: size, borderRadius: size * 0.3 });
+
 interface IconImageProps {
   /** Undefined shows a blank tile while loading; null shows the generic app icon. */
   uri: string | null | undefined;
@@ -14,11 +16,16 @@ interface IconImageProps {
 
 export function IconImage({ uri, size = DEFAULT_SIZE }: IconImageProps) {
   const { track } = useColors();
+  return uri === undefined ? (
+    <View style={[getShape(size), { backgroundColor: track }]} />
+  ) : (
+    <ResolvedIcon uri={uri} size={size} />
+  );
+}
+
+/** Unmounts while the icon is loaded again, which forgets an earlier failure. */
+function ResolvedIcon({ uri, size }: { uri: string | null; size: number }) {
   const [failedUri, setFailedUri] = useState<string>();
-  const shape = { width: size, height: size, borderRadius: size * 0.3 };
-  if (uri === undefined) {
-    return <View style={[shape, { backgroundColor: track }]} />;
-  }
   if (uri === null || uri === failedUri) {
     return <IconTile icon="android" tone="subtle" size={size} />;
   }
@@ -28,7 +35,7 @@ export function IconImage({ uri, size = DEFAULT_SIZE }: IconImageProps) {
       source={{ uri }}
       fadeDuration={0}
       onError={() => setFailedUri(uri)}
-      style={shape}
+      style={getShape(size)}
     />
   );
 }

@@ -5,7 +5,7 @@ import { BottomSheet } from '../ui/BottomSheet';
 import { Button } from '../ui/Button';
 import { IconTile } from '../ui/IconTile';
 import { RowGroup } from '../ui/RowGroup';
-import { ValueRow } from '../ui/ValueRow';
+import { ReportRowView } from './ReportRowView';
 import { getSensorIcon } from './sensorIcons';
 import { SensorReading } from './SensorReading';
 
@@ -21,8 +21,8 @@ export function SensorSheet({ sensor, onClose }: { sensor: Sensor; onClose(): vo
     >
       <SensorReading sensor={sensor} />
       <RowGroup>
-        {describeSensorDetails(sensor, formatters).map(({ label, value }) => (
-          <ValueRow key={label} label={label} value={value} />
+        {describeSensorDetails(sensor, formatters).map(row => (
+          <ReportRowView key={row.label} row={row} />
         ))}
       </RowGroup>
     </BottomSheet>

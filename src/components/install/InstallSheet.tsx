@@ -1,6 +1,7 @@
 import { useInstallFlowStore } from '../../hooks/sharing/useFlowStores';
 import { useSheetTools } from '../../hooks/sharing/useSheetTools';
-import type { InstallStep } from '../../modules/install/InstallStep';
+import { useShowToast } from '../../hooks/ui/useOverlays';
+import { type InstallStep, isInstallInProgress } from '../../modules/install/InstallStep';
 import { getProblemContent, type SheetContent } from '../sharing/sheetContent';
 import { BottomSheet } from '../ui/BottomSheet';
 import {
@@ -14,7 +15,13 @@ import {
 
 export function InstallSheet({ step }: { step: InstallStep }) {
   const closeFlow = useInstallFlowStore(state => state.closeFlow);
-  const tools = useSheetTools(closeFlow);
+  const showToast = useShowToast();
+  const tools = useSheetTools(() => {
+    closeFlow();
+    if (isInstallInProgress(step)) {
+      showToast({ kind: 'info', message: tools.t('install.stopped') });
+    }
+  });
 
   function getContent(): SheetContent {
     switch (step.name) {
@@ -29,7 +36,7 @@ export function InstallSheet({ step }: { step: InstallStep }) {
       case 'downgrade':
         return getDowngradeContent(step, tools);
       case 'unanswered':
-        return getUnansweredContent(step, tools);
+        return { ...getUnansweredContent(step, tools), isBusy: true };
       case 'summary':
         return getInstallSummaryContent(step, tools);
       case 'failed':
@@ -37,5 +44,5 @@ export function InstallSheet({ step }: { step: InstallStep }) {
     }
   }
 
-  return <BottomSheet {...getContent()} contentKey={step.name} onClose={closeFlow} />;
+  return <BottomSheet {...getContent()} contentKey={step.name} onClose={tools.closeSheet} />;
 }

@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { Animated, View } from 'react-native';
 import { useEntranceStyle } from '../../hooks/ui/useAnimatedProgress';
+import { useKeyboardHeight } from '../../hooks/ui/useKeyboardHeight';
 import { useLayout } from '../../hooks/ui/useLayout';
 import { type Toast, useOverlayStore } from '../../hooks/ui/useOverlays';
 import { createStyleHook, FLOATING_SHADOW, layout, radius, spacing } from '../../theme';
@@ -20,7 +21,10 @@ export function ToastHost({ isAboveTabBar }: { isAboveTabBar: boolean }) {
   const hideToast = useOverlayStore(state => state.hideToast);
   const styles = useStyles();
   const { floatingBarBottom, floatingBarTop, sidePadding } = useLayout();
-  const bottom = isAboveTabBar ? floatingBarTop + BAR_CLEARANCE : floatingBarBottom;
+  const keyboardHeight = useKeyboardHeight();
+  // The bars hide for the keyboard, and the edge-to-edge window does not resize.
+  const isBarVisible = isAboveTabBar && keyboardHeight === 0;
+  const bottom = isBarVisible ? floatingBarTop + BAR_CLEARANCE : floatingBarBottom + keyboardHeight;
 
   useEffect(() => {
     if (toast) {
@@ -30,7 +34,11 @@ export function ToastHost({ isAboveTabBar }: { isAboveTabBar: boolean }) {
   }, [toast, hideToast]);
 
   return (
-    <View aria-live="polite" style={[styles.frame, { bottom, paddingHorizontal: sidePadding }]}>
+    <View
+      testID="toast-frame"
+      aria-live="polite"
+      style={[styles.frame, { bottom, paddingHorizontal: sidePadding }]}
+    >
       {toast && <ToastMessage key={toast.message} toast={toast} onHide={hideToast} />}
     </View>
   );

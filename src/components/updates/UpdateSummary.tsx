@@ -68,14 +68,24 @@ function Results({ overview }: { overview: UpdateOverview }) {
   const done = total - pendingApps.length;
   const updateCount = groups.available.length;
   const hasResults = done > 0 || updateCount > 0;
+  const failedCount = failedApps.length;
+  // "Check all" appears where Cancel was.
+  const wasCancelled = useUpdateStore(state => state.run?.state === 'cancelled');
+  const isGuarded = useDoubleTapGuard() && wasCancelled;
+
+  function getFigure() {
+    if (!hasResults) {
+      return { value: total, unit: t('updates.summary.toCheck', { count: total }) };
+    }
+    // "0 updates available" would read as a clean result when no lookup succeeded.
+    return updateCount === 0 && failedCount === done
+      ? { value: failedCount, unit: t('updates.summary.failed', { count: failedCount }) }
+      : { value: updateCount, unit: t('updates.summary.available', { count: updateCount }) };
+  }
 
   return (
     <SummaryCard caption={t(hasResults ? 'updates.summary.results' : 'updates.summary.ready')}>
-      {hasResults ? (
-        <Figure value={updateCount} unit={t('updates.summary.available', { count: updateCount })} />
-      ) : (
-        <Figure value={total} unit={t('updates.summary.toCheck', { count: total })} />
-      )}
+      <Figure {...getFigure()} />
       <Column>
         {hasResults && (
           <Text aria-live="polite">{t('updates.summary.checked', { done, count: total })}</Text>
@@ -90,14 +100,14 @@ function Results({ overview }: { overview: UpdateOverview }) {
         <Button
           icon="refresh"
           label={t('updates.checkAll')}
-          isDisabled={total === 0}
+          isDisabled={total === 0 || isGuarded}
           onPress={() => checkApps(checkableApps, 'all')}
           style={styles.button}
         />
-        {failedApps.length > 0 && (
+        {failedCount > 0 && (
           <Button
             variant="secondary"
-            label={t('updates.retryFailed', { count: failedApps.length })}
+            label={t('updates.retryFailed', { count: failedCount })}
             onPress={() => checkApps(failedApps, 'subset')}
             style={styles.button}
           />

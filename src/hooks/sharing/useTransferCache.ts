@@ -42,7 +42,7 @@ export function useClearCache(): () => Promise<void> {
     onError: () => showToast({ kind: 'error', message: t('sharing.cache.failed') }),
     onSettled() {
       void queryClient.invalidateQueries({ queryKey: CACHE_SIZE_QUERY_KEY });
-      void queryClient.invalidateQueries({ queryKey: [APP_ICON_QUERY_KEY] });
+      void queryClient.resetQueries({ queryKey: [APP_ICON_QUERY_KEY] });
     },
   });
 

@@ -1,15 +1,13 @@
-import { useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLocale } from '../../i18n/LocaleContext';
-import { useServices } from '../../services/ServicesContext';
+import { useCurrentTime } from '../ui/useCurrentTime';
 
-/** "Last checked today, 21:14". Read again on resume, so that "today" becomes "yesterday". */
+/** "Last checked today, 21:14"; "today" becomes "yesterday" at midnight. */
 export function useLastCheckedText(checkedAt: number | null): string {
   const { t } = useTranslation();
   const { formatRelativeDateTime } = useLocale();
-  return useSyncExternalStore(useServices().appLifecycle.subscribe, () =>
-    checkedAt === null
-      ? t('updates.neverChecked')
-      : t('updates.lastChecked', { time: formatRelativeDateTime(checkedAt) }),
-  );
+  const now = useCurrentTime();
+  return checkedAt === null
+    ? t('updates.neverChecked')
+    : t('updates.lastChecked', { time: formatRelativeDateTime(checkedAt, now) });
 }

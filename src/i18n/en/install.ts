@@ -1,4 +1,5 @@
 export const install = {
+  stopped: 'Installation stopped',
   fromFile: 'Install from a file',
   fromFileDescription: 'An .apk, .apks, .xapk or .apkm file, or a .zip sent by Kitscope.',
   skip: 'Skip this app',

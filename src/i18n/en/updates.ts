@@ -18,6 +18,8 @@ export const updates = {
     ofTotal_other: 'of {{count, number}} apps',
     available_one: 'update available',
     available_other: 'updates available',
+    failed_one: 'app couldn’t be checked',
+    failed_other: 'apps couldn’t be checked',
     checked_one: '{{done, number}} of {{count, number}} app checked',
     checked_other: '{{done, number}} of {{count, number}} apps checked',
     systemExcluded_one: '{{count, number}} system app not checked',

@@ -1,6 +1,7 @@
 import type { install as english } from '../en/install';
 
 export const install: typeof english = {
+  stopped: 'Instalación detenida',
   fromFile: 'Instalar desde un archivo',
   fromFileDescription: 'Un archivo .apk, .apks, .xapk o .apkm, o un .zip enviado por Kitscope.',
   skip: 'Omitir esta app',

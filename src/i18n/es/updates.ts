@@ -20,6 +20,8 @@ export const updates: typeof english = {
     ofTotal_other: 'de {{count, number}} apps',
     available_one: 'actualización disponible',
     available_other: 'actualizaciones disponibles',
+    failed_one: 'app no se pudo revisar',
+    failed_other: 'apps no se pudieron revisar',
     checked_one: '{{done, number}} de {{count, number}} app revisada',
     checked_other: '{{done, number}} de {{count, number}} apps revisadas',
     systemExcluded_one: '{{count, number}} app del sistema sin revisar',

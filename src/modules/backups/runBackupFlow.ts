@@ -3,10 +3,12 @@ import type { Flow } from '../sharing/Flow';
 import { runBatch } from '../sharing/runBatch';
 import type { TransferContext } from '../sharing/TransferContext';
 import type { TransferStep } from '../sharing/TransferStep';
-import { getVersionKey } from './Backup';
+import { createBackupLookup, getVersionKey } from './Backup';
 import { createBackup } from './createBackup';
 
-/** Asks once before replacing, backs up `apps`, and resolves while the summary shows. */
+/**
+ * Asks once before replacing usable backups, backs up `apps`, and resolves while the summary shows.
+ */
 export async function runBackupFlow(
   context: TransferContext,
   flow: Flow<TransferStep>,
@@ -16,12 +18,9 @@ export async function runBackupFlow(
   const replaceableBackups = context.backupIndex
     .listBackups()
     .filter(backup => versionKeys.has(getVersionKey(backup)));
-  const hasBackupFile = (app: AppSummary) =>
-    replaceableBackups.some(
-      backup => backup.packageName === app.packageName && backup.status !== 'missing',
-    );
-  const backedUpApps = apps.filter(hasBackupFile);
-  const otherApps = apps.filter(app => !hasBackupFile(app));
+  const hasUsableBackup = createBackupLookup(replaceableBackups);
+  const backedUpApps = apps.filter(hasUsableBackup);
+  const otherApps = apps.filter(app => !hasUsableBackup(app));
 
   const shouldReplace =
     backedUpApps.length > 0 &&

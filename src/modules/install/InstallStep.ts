@@ -27,6 +27,11 @@ export type InstallStep =
   | { name: 'summary'; operation: 'restore' | 'install'; outcomes: Outcome[] }
   | { name: 'failed'; problem: Problem };
 
+/** Whether closing the sheet at `step` abandons an install that the user has asked for. */
+export function isInstallInProgress(step: InstallStep | null): boolean {
+  return step !== null && !['reading', 'confirm', 'summary', 'failed'].includes(step.name);
+}
+
 export type InstallFlow = Flow<InstallStep>;
 
 /** What remains to be installed while the user is in Android's settings. */

@@ -1,5 +1,6 @@
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { PrivacyStep, UsageStep, WelcomeStep } from '../../components/onboarding/OnboardingSteps';
 import { StepProgress } from '../../components/onboarding/StepProgress';
 import { UsageAccessActions } from '../../components/onboarding/UsageAccessActions';
@@ -10,6 +11,7 @@ import { ScreenScrollView } from '../../components/ui/ScreenScroll';
 import { Column, Row } from '../../components/ui/Stack';
 import { useSetting } from '../../hooks/settings/useSetting';
 import { useBackButton } from '../../hooks/ui/useBackButton';
+import { useDoubleTapGuard } from '../../hooks/ui/useDoubleTapGuard';
 
 const STEPS = [WelcomeStep, PrivacyStep, UsageStep];
 
@@ -19,6 +21,9 @@ export function OnboardingScreen() {
   const [stepIndex, setStepIndex] = useState(0);
   const showPreviousStep = useCallback(() => setStepIndex(index => index - 1), []);
   useBackButton(stepIndex > 0 ? showPreviousStep : null);
+
+  // The next step's button appears where this step's was.
+  const isGuarded = useDoubleTapGuard(String(stepIndex)) && stepIndex > 0;
 
   const finishOnboarding = () => setOnboarded(true);
   const Step = STEPS[stepIndex] ?? WelcomeStep;
@@ -37,12 +42,16 @@ export function OnboardingScreen() {
     <Screen header={header}>
       <ScreenScrollView key={stepIndex}>
         <Step />
-        {Step === UsageStep ? (
-          <UsageAccessActions onFinish={finishOnboarding} />
-        ) : (
-          <Button label={t('onboarding.next')} onPress={() => setStepIndex(stepIndex + 1)} />
-        )}
+        <Column gap="md" style={isGuarded && styles.inert}>
+          {Step === UsageStep ? (
+            <UsageAccessActions onFinish={finishOnboarding} />
+          ) : (
+            <Button label={t('onboarding.next')} onPress={() => setStepIndex(stepIndex + 1)} />
+          )}
+        </Column>
       </ScreenScrollView>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ inert: { pointerEvents: 'none' } });

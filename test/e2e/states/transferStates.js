@@ -58,7 +58,7 @@ const BACKUP_LIST_STATES = [
     name: 'backups-selection',
     async open(preview) {
       await openBackups(preview);
-      await preview.longPressText(/^11\.42\.0 · \d+ \D/);
+      await preview.longPressText(/^11\.42\.0 · \d+\s\D/);
       await preview.pressButton(preview.t('common.selection.selectAll'));
     },
   },

@@ -207,3 +207,14 @@ describe('during the copy', () => {
     expect(listBackupPaths(phone)).toEqual([expect.stringMatching(/\.apk$/)]);
   });
 });
+
+test('a corrupted backup of the same version is replaced without a question', async () => {
+  const phone = await createPhoneWithBackups([NOTES], [NOTES]);
+  const [corruptedPath] = listBackupPaths(phone);
+  phone.files.writeFile(corruptedPath, new Uint8Array(10));
+
+  await backUpApps(phone, ['Field Notes']);
+
+  expect(screen.getByText('Backup saved')).toBeOnTheScreen();
+  expect(listBackupPaths(phone)).toEqual([expect.not.stringContaining(corruptedPath)]);
+});

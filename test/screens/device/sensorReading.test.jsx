@@ -1,9 +1,11 @@
 import { screen } from '@testing-library/react-native';
+import { DOUBLE_TAP_WINDOW_MS } from '../../../src/hooks/ui/useDoubleTapGuard';
 import { openDeviceInfo } from '../../support/openDeviceInfo';
 import {
   advanceTime,
   applyChange,
   createPhone,
+  longPressText,
   pressButton,
   pressText,
   resumeApp,
@@ -61,4 +63,13 @@ test.each([
   await openSensor(title);
 
   expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+});
+
+test('a long-press copies a detail of the sensor', async () => {
+  const phone = await openSensor('Accelerometer');
+  await advanceTime(DOUBLE_TAP_WINDOW_MS);
+
+  await longPressText('Vendor');
+
+  expect(phone.system.state.clipboardText).toBe(phone.hardware.state.sensors[0].vendor);
 });

@@ -10,6 +10,7 @@ import {
   pressButton,
   pressText,
   renderApp,
+  restartApp,
 } from '../../support/renderApp';
 import {
   ATLAS,
@@ -106,6 +107,30 @@ test('a second file replaces the first', async () => {
   expect(screen.queryByText('Field Notes')).toBeNull();
   expect(screen.getByText('Atlas Maps')).toBeOnTheScreen();
   expect(listCacheCopies(phone)).toHaveLength(1);
+});
+
+test('a file opens when it launches a new activity in a running process', async () => {
+  const phone = createPhone();
+  const services = phone.createServices();
+  await renderApp({ createServices: () => services });
+  phone.transfers.setLaunchFile(phone.files.addDownload('notes.apk', NOTES_APK));
+
+  await restartApp({ createServices: () => services });
+
+  expect(screen.getByText('2.3.9 · 12 kB')).toBeOnTheScreen();
+});
+
+test('a second file waits for the install in progress', async () => {
+  const phone = await renderReceiver();
+  await openReceivedFile(phone, 'notes.apk', NOTES_APK);
+  await pressSheetButton('Install');
+
+  await openReceivedFile(phone, 'atlas.apks', ATLAS_FILES.apks);
+  await chooseSystemOption(phone, 'Install');
+  expect(screen.getByText('App installed')).toBeOnTheScreen();
+  await pressSheetButton('Done');
+
+  expect(screen.getByText('Atlas Maps')).toBeOnTheScreen();
 });
 
 test('a confirmed install continues in a new process, without the document', async () => {

@@ -190,6 +190,16 @@ describe('the installer', () => {
     expect(screen.getByText('App restored')).toBeOnTheScreen();
   });
 
+  test('is not abandoned by a stray touch while Android has not answered', async () => {
+    const phone = await restoreNotes();
+    await chooseSystemOption(phone, 'Tap outside');
+    await advanceTime(STATUS_TIMEOUT_MS);
+
+    await pressSheetButton('Dismiss');
+
+    expect(phone.monitor.getCalls('cancelInstall')).toEqual([]);
+  });
+
   test('is abandoned on Back', async () => {
     const phone = await restoreNotes();
     await chooseSystemOption(phone, 'Tap outside');
@@ -197,6 +207,7 @@ describe('the installer', () => {
     await pressBackInSheet();
 
     expect(phone.monitor.getCalls('cancelInstall')).toHaveLength(1);
+    expect(screen.getByText('Installation stopped')).toBeOnTheScreen();
     expect(screen.queryByRole('progressbar')).toBeNull();
   });
 

@@ -1,5 +1,7 @@
 import { screen } from '@testing-library/react-native';
+import { DOUBLE_TAP_WINDOW_MS } from '../../../src/hooks/ui/useDoubleTapGuard';
 import {
+  advanceTime,
   applyChange,
   chooseSystemOption,
   createPhone,
@@ -16,10 +18,15 @@ async function launchFirstTime() {
   return phone;
 }
 
+async function pressContinue() {
+  await pressButton('Continue');
+  await advanceTime(DOUBLE_TAP_WINDOW_MS);
+}
+
 async function openUsageStep() {
   const phone = await launchFirstTime();
-  await pressButton('Continue');
-  await pressButton('Continue');
+  await pressContinue();
+  await pressContinue();
   return phone;
 }
 
@@ -30,6 +37,15 @@ test('the privacy step says what stays on the phone and what an update check sen
 
   expect(screen.getByText('Everything stays on your phone')).toBeOnTheScreen();
   expect(screen.getByText(/update check sends your apps’ package names/)).toBeOnTheScreen();
+});
+
+test('a double tap on Continue does not skip the privacy step', async () => {
+  await launchFirstTime();
+
+  await pressButton('Continue');
+  await pressButton('Continue');
+
+  expect(screen.getByText('Step 2 of 3')).toBeOnTheScreen();
 });
 
 test('Back returns to the previous step', async () => {

@@ -34,6 +34,30 @@ test('the second tap of a double tap on "Check all" does not cancel', async () =
   expect(screen.getByRole('progressbar', { name: '2 of 6 apps checked' })).toBeOnTheScreen();
 });
 
+test('the second tap of a double tap on Cancel starts no new run', async () => {
+  await renderCheckedApps(TWO_FAST_FOUR_STALLED);
+  await cancelRun();
+
+  await pressButton('Check all');
+
+  expect(screen.getByText('Check cancelled')).toBeOnTheScreen();
+});
+
+test('a run in which every lookup failed does not read "0 updates available"', async () => {
+  await renderCheckedApps(createAppOptions(2, () => ({ failure: 'unreadable' })));
+
+  expect(screen.getByTestId('update-figure')).toHaveTextContent('2apps couldn’t be checked');
+});
+
+test('"today" becomes "yesterday" at midnight', async () => {
+  jest.setSystemTime(new Date(2027, 0, 9, 23, 59));
+  await renderCheckedApps([NOTES_APP]);
+
+  await advanceTime(120_000);
+
+  expect(screen.getByText('Last checked yesterday, 23:59')).toBeOnTheScreen();
+});
+
 test('cancelling puts the remaining apps in a collapsed Pending group', async () => {
   await renderCheckedApps(TWO_FAST_FOUR_STALLED);
 
