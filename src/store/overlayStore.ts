@@ -17,6 +17,9 @@ export interface Confirmation {
 interface OverlayState {
   toast: Toast | null;
   confirmation: (Confirmation & { resolve(isConfirmed: boolean): void }) | null;
+  /** Of the tab bar or the selection bar, which grows with a warning and with the font size. */
+  floatingBarHeight: number;
+  setFloatingBarHeight(height: number): void;
   showToast(toast: Toast): void;
   hideToast(): void;
   /** Resolves to false when the user cancels, or when another confirmation replaces this one. */
@@ -28,6 +31,8 @@ export const getOverlayStore = memoizeByServices(() =>
   createStore<OverlayState>((set, get) => ({
     toast: null,
     confirmation: null,
+    floatingBarHeight: 0,
+    setFloatingBarHeight: floatingBarHeight => set({ floatingBarHeight }),
     showToast: toast => set({ toast }),
     hideToast: () => set({ toast: null }),
     requestConfirmation(confirmation) {

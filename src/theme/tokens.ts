@@ -15,7 +15,6 @@ export const layout = {
   maxContentWidth: 860,
   /** The tab bar and the selection bar, which takes its position. */
   floatingBarHeight: 68,
-  floatingBarMargin: 16,
   maxFloatingBarWidth: 560,
 } as const;
 

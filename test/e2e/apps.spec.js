@@ -1,6 +1,15 @@
 import { expect, test } from '@playwright/test';
 import { openPreview } from './support/openPreview';
 
+/** Scrolls the list to its end and returns the bottom edge of its last row. */
+async function scrollToListBottom(page) {
+  await page.mouse.move(200, 400);
+  await page.mouse.wheel(0, 10_000);
+  return page
+    .getByTestId('app-row')
+    .evaluateAll(rows => Math.max(...rows.map(row => row.getBoundingClientRect().bottom)));
+}
+
 test('a first launch leads through onboarding to Apps', async ({ page }) => {
   const preview = await openPreview(page, { scenario: 'first-launch' });
 
@@ -33,15 +42,20 @@ test('the last row scrolls clear of the tab bar', async ({ page }) => {
   const preview = await openPreview(page);
   await preview.searchApps('ra');
   const tabTop = (await page.getByRole('tab', { name: 'Apps' }).boundingBox()).y;
-  const getListBottom = () =>
-    page
-      .getByTestId('app-row')
-      .evaluateAll(rows => Math.max(...rows.map(row => row.getBoundingClientRect().bottom)));
 
-  await page.getByTestId('app-row').first().hover();
-  await page.mouse.wheel(0, 10_000);
+  await expect.poll(() => scrollToListBottom(page)).toBeLessThan(tabTop);
+});
 
-  await expect.poll(getListBottom).toBeLessThan(tabTop);
+test('the last row scrolls clear of a selection bar with a warning', async ({ page }) => {
+  const preview = await openPreview(page, { fontScale: 2 });
+  await preview.searchApps('ra');
+  await preview.longPressText('Bramble Recipes');
+  await preview.searchApps('quarry');
+  await preview.pressText('Quarry Quest');
+  await preview.searchApps('ra');
+  const warningTop = (await page.getByText(/^Over 2 GB/).boundingBox()).y;
+
+  await expect.poll(() => scrollToListBottom(page)).toBeLessThan(warningTop);
 });
 
 test('a double tap on a row opens App Detail once', async ({ page }) => {

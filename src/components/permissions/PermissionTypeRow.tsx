@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useLayout } from '../../hooks/ui/useLayout';
 import type { HoldingApps, PermissionType } from '../../modules/permissions/permissionTypes';
+import { joinFacts } from '../../utils/joinFacts';
 import { AppIcon } from '../apps/AppIcon';
 import { IconTile } from '../ui/IconTile';
 import { ListRow } from '../ui/ListRow';
@@ -24,7 +25,7 @@ export function PermissionTypeRow({
   const counts = [
     userApps.length > 0 && t('permissions.byType.userCount', { count: userApps.length }),
     systemApps.length > 0 && t('permissions.byType.systemCount', { count: systemApps.length }),
-  ].filter(Boolean);
+  ].filter(text => text !== false);
   const previewIcons = (
     <Row gap="xs">
       {userApps.slice(0, PREVIEW_ICON_COUNT).map(({ app }) => (
@@ -41,7 +42,7 @@ export function PermissionTypeRow({
       accessory={!useLayout().isStacked && previewIcons}
       onPress={() => navigation.navigate('PermissionHolders', { type })}
     >
-      <Text tone="subtle">{counts.join(' · ') || t('permissions.byType.nobody')}</Text>
+      <Text variant="detail">{joinFacts(counts) || t('permissions.byType.nobody')}</Text>
     </ListRow>
   );
 }

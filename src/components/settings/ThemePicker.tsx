@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { THEMES, useSetting } from '../../hooks/settings/useSetting';
+import { useLayout } from '../../hooks/ui/useLayout';
 import {
   type Colors,
   createStyleHook,
@@ -10,7 +11,7 @@ import {
   spacing,
 } from '../../theme';
 import { useCardStyles } from '../ui/Card';
-import { Row } from '../ui/Stack';
+import { Column, Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
@@ -25,15 +26,22 @@ export function ThemePicker() {
   const styles = useStyles();
   const { card } = useCardStyles();
   const [selectedTheme, setTheme] = useSetting('theme');
+  const { isStacked } = useLayout();
+  const Options = isStacked ? Column : Row;
   return (
-    <Row role="radiogroup" aria-label={t('settings.theme.title')}>
+    <Options gap="sm" role="radiogroup" aria-label={t('settings.theme.title')}>
       {THEMES.map(theme => (
         <Touchable
           key={theme}
           role="radio"
           aria-checked={theme === selectedTheme}
           onPress={() => setTheme(theme)}
-          style={[card, styles.option, theme === selectedTheme && styles.selected]}
+          style={[
+            card,
+            styles.option,
+            !isStacked && styles.column,
+            theme === selectedTheme && styles.selected,
+          ]}
         >
           <View style={styles.preview}>
             {PREVIEW_PALETTES[theme].map(colors => (
@@ -45,7 +53,7 @@ export function ThemePicker() {
           </Text>
         </Touchable>
       ))}
-    </Row>
+    </Options>
   );
 }
 
@@ -61,7 +69,8 @@ function PalettePreview({ colors }: { colors: Colors }) {
 }
 
 const useStyles = createStyleHook(colors => ({
-  option: { flex: 1, padding: spacing.sm },
+  option: { padding: spacing.sm },
+  column: { flex: 1 },
   selected: { borderColor: colors.brand, backgroundColor: colors.selectedCard },
   preview: {
     flexDirection: 'row',

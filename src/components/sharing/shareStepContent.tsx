@@ -54,7 +54,6 @@ export function getShareReviewContent(
             message={leftOutLines.join('\n')}
           />
         )}
-        <PackageList items={items} />
         {items.some(item => item.isBundle) && (
           <Column>
             <Notice icon="puzzle-outline" message={t('sharing.review.bundleNote')} />
@@ -70,6 +69,7 @@ export function getShareReviewContent(
             )}
           </Column>
         )}
+        <PackageList items={items} />
         <Text variant="detail">{t('sharing.review.bluetoothNote')}</Text>
       </>
     ),

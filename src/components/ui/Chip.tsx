@@ -7,8 +7,7 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 interface ChipProps {
-  /** A chip without it shows only `icon`, and needs `accessibleName`. */
-  label?: string;
+  label: string;
   onPress(): void;
   isSelected?: boolean;
   icon?: IconName;
@@ -31,11 +30,10 @@ export function Chip(props: ChipProps) {
     >
       <View style={[styles.chip, isSelected && styles.selected]}>
         {icon && <Icon name={icon} size={16} tone={tone} />}
-        {label && (
-          <Text variant="value" tone={tone}>
-            {label}
-          </Text>
-        )}
+
+        <Text variant="value" tone={tone}>
+          {label}
+        </Text>
       </View>
     </Touchable>
   );

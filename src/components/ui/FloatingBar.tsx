@@ -1,10 +1,12 @@
 import { type ReactNode, useId } from 'react';
 import { Animated, type StyleProp, View, type ViewStyle } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { useEntranceStyle } from '../../hooks/ui/useAnimatedProgress';
 import { useKeyboardHeight } from '../../hooks/ui/useKeyboardHeight';
 import { useLayout } from '../../hooks/ui/useLayout';
-import { createStyleHook, FLOATING_SHADOW, layout, useColors } from '../../theme';
+import { useOverlayStore } from '../../hooks/ui/useOverlays';
+import { createStyleHook, FLOATING_SHADOW, layout, spacing, useColors } from '../../theme';
 
 interface FloatingBarProps {
   children: ReactNode;
@@ -14,15 +16,22 @@ interface FloatingBarProps {
 /** The surface of the tab bar and the selection bar. It hides for the keyboard. */
 export function FloatingBar({ children, style }: FloatingBarProps) {
   const styles = useStyles();
-  const { floatingBarBottom, floatingBarTop } = useLayout();
+  const paddingBottom = useSafeAreaInsets().bottom + spacing.md;
+  const paddingHorizontal = useLayout().isNarrow ? spacing.sm : spacing.lg;
+  const setBarHeight = useOverlayStore(state => state.setFloatingBarHeight);
   const entranceStyle = useEntranceStyle(24);
   if (useKeyboardHeight() > 0) {
     return null;
   }
   return (
-    <View style={[styles.frame, { paddingBottom: floatingBarBottom }]}>
-      <BottomFade height={floatingBarTop} />
-      <Animated.View style={[styles.bar, style, entranceStyle]}>{children}</Animated.View>
+    <View style={[styles.frame, { paddingBottom, paddingHorizontal }]}>
+      <BottomFade height={paddingBottom + layout.floatingBarHeight} />
+      <Animated.View
+        onLayout={event => setBarHeight(event.nativeEvent.layout.height)}
+        style={[styles.bar, style, entranceStyle]}
+      >
+        {children}
+      </Animated.View>
     </View>
   );
 }
@@ -53,7 +62,6 @@ const useStyles = createStyleHook(colors => ({
     left: 0,
     right: 0,
     bottom: 0,
-    paddingHorizontal: layout.floatingBarMargin,
     alignItems: 'center',
     pointerEvents: 'box-none',
   },

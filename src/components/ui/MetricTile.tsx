@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
-import type { Tone } from '../../theme';
+import { useLayout } from '../../hooks/ui/useLayout';
+import { spacing, type Tone } from '../../theme';
 import { Card, type CardProps } from './Card';
 import { Icon, type IconName } from './Icon';
 import { Row } from './Stack';
@@ -13,9 +14,10 @@ interface MetricTileProps extends Omit<CardProps, 'style'> {
 
 /** A half-width card for `EqualColumns`: an icon and caption above its children. */
 export function MetricTile({ icon, tone, caption, children, ...props }: MetricTileProps) {
+  const { isNarrow } = useLayout();
   return (
-    <Card {...props} style={styles.tile}>
-      <Row>
+    <Card {...props} style={[styles.tile, isNarrow && styles.narrowTile]}>
+      <Row gap={isNarrow ? 'xs' : 'sm'}>
         <Icon name={icon} size={18} tone={tone} />
         <Text variant="caption" style={styles.caption}>
           {caption}
@@ -28,5 +30,6 @@ export function MetricTile({ icon, tone, caption, children, ...props }: MetricTi
 
 const styles = StyleSheet.create({
   tile: { flexGrow: 1, gap: 6 },
+  narrowTile: { paddingHorizontal: spacing.md },
   caption: { flexShrink: 1 },
 });

@@ -1,7 +1,7 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { Children, type ReactNode, type Ref, useState } from 'react';
 import { RefreshControl, ScrollView, type ScrollViewProps, StyleSheet, View } from 'react-native';
-import { useKeyboardHeight } from '../../hooks/ui/useKeyboardHeight';
+import { useBottomPadding } from '../../hooks/ui/useBottomClearance';
 import { useLayout } from '../../hooks/ui/useLayout';
 import { spacing, useColors } from '../../theme';
 
@@ -13,8 +13,8 @@ interface RefreshProps {
 /** Padding that clears the gutters, the bars and the keyboard, and the refresh control. */
 function useScrollProps(onRefresh: RefreshProps['onRefresh']) {
   const colors = useColors();
-  const { sidePadding, bottomPadding } = useLayout();
-  const keyboardHeight = useKeyboardHeight();
+  const { sidePadding } = useLayout();
+  const bottomPadding = useBottomPadding();
   const [isRefreshing, setIsRefreshing] = useState(false);
 
   function startRefresh() {
@@ -26,7 +26,7 @@ function useScrollProps(onRefresh: RefreshProps['onRefresh']) {
     keyboardShouldPersistTaps: 'handled' as const,
     contentContainerStyle: {
       paddingHorizontal: sidePadding,
-      paddingBottom: bottomPadding + keyboardHeight,
+      paddingBottom: bottomPadding,
     },
     refreshControl: onRefresh && (
       <RefreshControl

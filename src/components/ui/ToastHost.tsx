@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { Animated, View } from 'react-native';
 import { useEntranceStyle } from '../../hooks/ui/useAnimatedProgress';
-import { useKeyboardHeight } from '../../hooks/ui/useKeyboardHeight';
+import { useBottomClearance } from '../../hooks/ui/useBottomClearance';
 import { useLayout } from '../../hooks/ui/useLayout';
 import { type Toast, useOverlayStore } from '../../hooks/ui/useOverlays';
 import { createStyleHook, FLOATING_SHADOW, layout, radius, spacing } from '../../theme';
@@ -11,8 +11,6 @@ import { Touchable } from './Touchable';
 
 const VISIBLE_MS = 3500;
 const VISIBLE_WITH_ACTION_MS = 7000;
-/** Also clears the warning line that makes the selection bar taller. */
-const BAR_CLEARANCE = 36;
 const ICONS = { success: 'check', info: 'information-outline', error: 'alert-outline' } as const;
 
 /** Shows the message that `useShowToast` sets. Mounted once, at the root. */
@@ -20,11 +18,8 @@ export function ToastHost({ isAboveTabBar }: { isAboveTabBar: boolean }) {
   const toast = useOverlayStore(state => state.toast);
   const hideToast = useOverlayStore(state => state.hideToast);
   const styles = useStyles();
-  const { floatingBarBottom, floatingBarTop, sidePadding } = useLayout();
-  const keyboardHeight = useKeyboardHeight();
-  // The bars hide for the keyboard, and the edge-to-edge window does not resize.
-  const isBarVisible = isAboveTabBar && keyboardHeight === 0;
-  const bottom = isBarVisible ? floatingBarTop + BAR_CLEARANCE : floatingBarBottom + keyboardHeight;
+  const { sidePadding } = useLayout();
+  const bottom = useBottomClearance(isAboveTabBar) + spacing.md;
 
   useEffect(() => {
     if (toast) {

@@ -1,5 +1,3 @@
-import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useContext } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layout, spacing } from '../../theme';
@@ -11,19 +9,13 @@ const MIN_SIDE_BY_SIDE_WIDTH = 280;
 export function useLayout() {
   const { width, fontScale } = useWindowDimensions();
   const insets = useSafeAreaInsets();
-  const isTabScreen = useContext(BottomTabBarHeightContext) !== undefined;
-
-  const gutter = width < NARROW_WIDTH ? spacing.lg : spacing.xl;
+  const isNarrow = width < NARROW_WIDTH;
+  const gutter = isNarrow ? spacing.lg : spacing.xl;
   const centeringMargin = (width - layout.maxContentWidth) / 2;
-  const floatingBarBottom = insets.bottom + spacing.md;
-  const floatingBarTop = floatingBarBottom + layout.floatingBarHeight;
   return {
     /** The horizontal padding that centres content and keeps it inside the safe area. */
     sidePadding: Math.max(gutter + Math.max(insets.left, insets.right), centeringMargin),
-    /** The padding that ends scrolling content clear of the tab bar or the navigation bar. */
-    bottomPadding: (isTabScreen ? floatingBarTop : insets.bottom) + spacing.xl,
-    floatingBarBottom,
-    floatingBarTop,
+    isNarrow,
     isStacked: width / fontScale < MIN_SIDE_BY_SIDE_WIDTH,
   };
 }

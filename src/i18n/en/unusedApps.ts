@@ -19,6 +19,6 @@ export const unusedApps = {
   uninstallHint:
     'You uninstall on Android’s page for this app. That erases its data, and a backup holds only the app.',
   backUpAndUninstall: 'Back up, then uninstall',
-  uninstall: 'Go to uninstall',
+  uninstall: 'Uninstall',
   details: 'App details',
 };

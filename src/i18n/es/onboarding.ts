@@ -17,7 +17,7 @@ export const onboarding: typeof english = {
     },
     dashboard: {
       title: 'Conoce tu teléfono',
-      description: 'Tiempo de pantalla, datos, batería y hardware.',
+      description: 'Tiempo de uso, datos, batería y hardware.',
     },
   },
   privacy: {
@@ -36,11 +36,11 @@ export const onboarding: typeof english = {
   usage: {
     title: 'Mira en qué se van tu tiempo y tus datos',
     message: 'Android te pide permiso primero. También puedes darlo después en Ajustes.',
-    screenTime: { title: 'Tiempo de pantalla y datos', description: 'Por app, día a día.' },
+    screenTime: { title: 'Tiempo de uso y datos', description: 'Por app, día a día.' },
     unused: { title: 'Apps sin usar', description: 'Encuentra las que solo ocupan espacio.' },
-    grant: 'Dar acceso al uso',
-    granted: 'El acceso al uso está activado.',
+    grant: 'Dar acceso de uso',
+    granted: 'El acceso de uso está activado.',
     stillDenied:
-      'El acceso al uso sigue desactivado. Si el interruptor estaba en gris, abre la información de Kitscope, toca ⋮ y elige «Permitir ajustes restringidos».',
+      'El acceso de uso sigue desactivado. Si el interruptor estaba en gris, abre la información de Kitscope, toca ⋮ y elige «Permitir ajustes restringidos».',
   },
 };

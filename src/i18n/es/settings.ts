@@ -13,7 +13,7 @@ export const settings: typeof english = {
     title: 'Permisos',
     granted: 'Permitido',
     denied: 'No permitido',
-    usage: { title: 'Acceso al uso', description: 'Tiempo de pantalla, datos y apps sin usar' },
+    usage: { title: 'Acceso de uso', description: 'Tiempo de uso, datos y apps sin usar' },
     install: { title: 'Instalar apps', description: 'Restaurar copias y abrir paquetes' },
     packageList: { title: 'Lista de apps', description: 'Ver las apps de este teléfono' },
   },
@@ -27,7 +27,7 @@ export const settings: typeof english = {
     reasons: {
       QUERY_ALL_PACKAGES: 'Para mostrar tus apps, sus versiones y sus permisos.',
       PACKAGE_USAGE_STATS:
-        'Para mostrar el tiempo de pantalla, los datos y las apps sin usar. Está desactivado hasta que lo permitas.',
+        'Para mostrar el tiempo de uso, los datos y las apps sin usar. Está desactivado hasta que lo permitas.',
       REQUEST_INSTALL_PACKAGES:
         'Para restaurar una copia o instalar un paquete que abras. Está desactivado hasta que lo permitas.',
       INTERNET: 'Para leer las fichas de la tienda al buscar actualizaciones, y para nada más.',

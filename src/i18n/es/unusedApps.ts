@@ -21,6 +21,6 @@ export const unusedApps: typeof english = {
   uninstallHint:
     'Se desinstala en la página de Android de esta app. Eso borra sus datos, y una copia solo guarda la app.',
   backUpAndUninstall: 'Copiar y luego desinstalar',
-  uninstall: 'Ir a desinstalar',
-  details: 'Detalles de la app',
+  uninstall: 'Desinstalar',
+  details: 'Detalles',
 };

@@ -1,7 +1,6 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { AppListControls } from '../../components/apps/AppListControls';
 import { AppListProblem } from '../../components/apps/AppListProblem';
 import { AppRow } from '../../components/apps/AppRow';
@@ -11,7 +10,6 @@ import { NoMatchingApps } from '../../components/apps/NoMatchingApps';
 import { Screen } from '../../components/ui/Screen';
 import { TabHeader } from '../../components/ui/ScreenHeader';
 import { ListHeader, ScreenList, ScreenScrollView } from '../../components/ui/ScreenScroll';
-import { SearchField } from '../../components/ui/SearchField';
 import { SkeletonRows } from '../../components/ui/Skeleton';
 import { useAppList } from '../../hooks/apps/useAppList';
 import { useAppSelectionStore, useSelectionPruning } from '../../hooks/apps/useAppSelection';
@@ -47,12 +45,7 @@ export function AppsScreen() {
           trailing={visibleApps.length > 0 && <ExportButton apps={visibleApps} />}
         />
       )}
-      {(apps || !isError) && (
-        <View>
-          <SearchField label={t('apps.search')} value={query} onChange={setQuery} />
-          <AppListControls />
-        </View>
-      )}
+      {(apps || !isError) && <AppListControls query={query} onChangeQuery={setQuery} />}
     </>
   );
 

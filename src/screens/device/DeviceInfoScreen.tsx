@@ -15,6 +15,7 @@ import { SearchField } from '../../components/ui/SearchField';
 import { useDeviceReport } from '../../hooks/device/useDeviceReport';
 import { useSectionScroll } from '../../hooks/device/useSectionScroll';
 import { useShareReport } from '../../hooks/device/useShareReport';
+import { useBottomPadding } from '../../hooks/ui/useBottomClearance';
 import { useLayout } from '../../hooks/ui/useLayout';
 import { useRefetchActiveQueries } from '../../hooks/ui/useRefetchActiveQueries';
 import { searchReport } from '../../modules/device/deviceReport';
@@ -24,7 +25,8 @@ import { spacing } from '../../theme';
 
 export function DeviceInfoScreen({ route }: StaticScreenProps<{ section: DeviceSection }>) {
   const { t } = useTranslation();
-  const { bottomPadding, isStacked } = useLayout();
+  const { isStacked } = useLayout();
+  const bottomPadding = useBottomPadding();
   const report = useDeviceReport();
   const shareReport = useShareReport();
   const refetchActiveQueries = useRefetchActiveQueries();

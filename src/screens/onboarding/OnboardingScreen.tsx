@@ -1,6 +1,6 @@
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { PrivacyStep, UsageStep, WelcomeStep } from '../../components/onboarding/OnboardingSteps';
 import { StepProgress } from '../../components/onboarding/StepProgress';
 import { UsageAccessActions } from '../../components/onboarding/UsageAccessActions';
@@ -11,13 +11,18 @@ import { ScreenScrollView } from '../../components/ui/ScreenScroll';
 import { Column, Row } from '../../components/ui/Stack';
 import { useSetting } from '../../hooks/settings/useSetting';
 import { useBackButton } from '../../hooks/ui/useBackButton';
+import { useBottomPadding } from '../../hooks/ui/useBottomClearance';
 import { useDoubleTapGuard } from '../../hooks/ui/useDoubleTapGuard';
+import { useLayout } from '../../hooks/ui/useLayout';
+import { spacing } from '../../theme';
 
 const STEPS = [WelcomeStep, PrivacyStep, UsageStep];
 
 export function OnboardingScreen() {
   const { t } = useTranslation();
   const [, setOnboarded] = useSetting('onboarded');
+  const { sidePadding, isStacked } = useLayout();
+  const paddingBottom = useBottomPadding();
   const [stepIndex, setStepIndex] = useState(0);
   const showPreviousStep = useCallback(() => setStepIndex(index => index - 1), []);
   useBackButton(stepIndex > 0 ? showPreviousStep : null);
@@ -38,20 +43,33 @@ export function OnboardingScreen() {
     </>
   );
 
+  const actions = (
+    <Column gap="md" style={isGuarded && styles.inert}>
+      {Step === UsageStep ? (
+        <UsageAccessActions onFinish={finishOnboarding} />
+      ) : (
+        <Button label={t('onboarding.next')} onPress={() => setStepIndex(stepIndex + 1)} />
+      )}
+    </Column>
+  );
+
+  // At a large font size, fixed buttons would leave the card too little room.
   return (
     <Screen header={header}>
       <ScreenScrollView key={stepIndex}>
         <Step />
-        <Column gap="md" style={isGuarded && styles.inert}>
-          {Step === UsageStep ? (
-            <UsageAccessActions onFinish={finishOnboarding} />
-          ) : (
-            <Button label={t('onboarding.next')} onPress={() => setStepIndex(stepIndex + 1)} />
-          )}
-        </Column>
+        {isStacked && actions}
       </ScreenScrollView>
+      {!isStacked && (
+        <View style={[styles.footer, { paddingHorizontal: sidePadding, paddingBottom }]}>
+          {actions}
+        </View>
+      )}
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ inert: { pointerEvents: 'none' } });
+const styles = StyleSheet.create({
+  footer: { paddingTop: spacing.md },
+  inert: { pointerEvents: 'none' },
+});

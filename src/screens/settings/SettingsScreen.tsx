@@ -10,12 +10,10 @@ import { Screen } from '../../components/ui/Screen';
 import { StackHeader } from '../../components/ui/ScreenHeader';
 import { ScreenScrollView } from '../../components/ui/ScreenScroll';
 import { useSetting } from '../../hooks/settings/useSetting';
-import { useServices } from '../../services/ServicesContext';
 
 export function SettingsScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { fileSystem } = useServices();
   const [includesSystem, setIncludesSystem] = useSetting('includeSystemInUpdates');
 
   return (
@@ -40,7 +38,7 @@ export function SettingsScreen() {
           <MenuRow
             icon="folder-outline"
             title={t('settings.storage.backupFolder')}
-            description={fileSystem.directories.backups}
+            description={t('backups.directory')}
           />
           <ClearCacheRow />
         </RowGroup>

@@ -1,10 +1,4 @@
-import {
-  openDashboard,
-  openDataUsage,
-  openScreenTime,
-  restartInEvening,
-  selectDay,
-} from '../support/usageSteps';
+import { openDashboard, openDataUsage, openScreenTime, selectDay } from '../support/usageSteps';
 
 /** The state `name` of `scenario`, which `steps` reach in order. */
 function createState(name, scenario, ...steps) {
@@ -71,7 +65,7 @@ export const USAGE_STATES = [
     pressMessage('usage.access.help'),
   ),
 
-  createState('usage-tiles', 'typical', restartInEvening, openRow('Atlas Maps'), waitForToday),
+  createState('usage-tiles', 'typical', openRow('Atlas Maps'), waitForToday),
   createState('usage-tiles-loading', 'typical', stallReads, openRow('Atlas Maps')),
   createState('usage-tiles-failed', 'typical', openRow('Atlas Maps'), failReads),
   createState(

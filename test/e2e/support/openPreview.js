@@ -1,6 +1,8 @@
 import { createI18n } from '../../../src/i18n/createI18n';
 
 const LONG_PRESS_MS = 700;
+/** A Sunday evening in the local time zone, so that today has a full day of usage. */
+const START_TIME = new Date(2027, 0, 10, 21, 30);
 const SAFE_AREA_INSETS = { top: 28, bottom: 16 };
 
 /**
@@ -15,6 +17,7 @@ export async function openPreview(page, options = {}) {
 
   const session = await page.context().newCDPSession(page);
   await session.send('Emulation.setSafeAreaInsetsOverride', { insets: SAFE_AREA_INSETS });
+  await page.clock.setSystemTime(START_TIME);
   await page.goto(`/?${new URLSearchParams({ scenario, language, fontScale })}`);
   await page.waitForFunction(() => window.phone);
 

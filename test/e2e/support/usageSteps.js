@@ -1,15 +1,4 @@
-/** A Sunday evening in the local time zone, so that today has a full day of usage. */
-const EVENING = new Date(2027, 0, 10, 21, 30);
-
-/** Restarts the preview at `EVENING`; the sample week is generated at start. */
-export async function restartInEvening({ page }) {
-  await page.clock.setSystemTime(EVENING);
-  await page.reload();
-  await page.waitForFunction(() => window.phone);
-}
-
 export async function openDashboard(preview) {
-  await restartInEvening(preview);
   await preview.openTab('Dashboard');
 }
 

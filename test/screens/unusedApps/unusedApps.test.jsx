@@ -95,7 +95,7 @@ test('an app uninstalled from its system page leaves the list', async () => {
   await openUnusedApps(phone);
   await pressText('Year');
 
-  await pressButton('Go to uninstall');
+  await pressButton('Uninstall');
   await chooseSystemOption(phone, 'Uninstall');
 
   expect(listRowTitles('unused-row')).toEqual(['Season', 'Month']);
