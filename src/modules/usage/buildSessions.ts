@@ -1,5 +1,5 @@
 import type { TimeRange, UsageEvent } from '../../services/bridge/usage';
-import { getDayStart } from './localDays';
+import { getRecentDaysRange } from './localDays';
 import { mergeIntervals } from './mergeIntervals';
 import { pairActivityEvents } from './pairActivityEvents';
 
@@ -28,12 +28,17 @@ export function buildSessions(
     getKey: interval => interval.packageName,
   });
 
+  // Intervals are ordered by start, so most of them share a day; `Date` arithmetic is slow.
+  let day = { from: 0, to: 0 };
   const sessions: UsageSession[] = [];
   for (const { packageName, start: intervalStart, end: intervalEnd } of intervals) {
     const clippedEnd = Math.min(intervalEnd, to);
     let start = Math.max(intervalStart, from);
     while (start < clippedEnd) {
-      const end = Math.min(getDayStart(start, 1), clippedEnd);
+      if (start < day.from || start >= day.to) {
+        day = getRecentDaysRange(start, 1);
+      }
+      const end = Math.min(day.to, clippedEnd);
       sessions.push({ packageName, start, end, durationMs: end - start });
       start = end;
     }

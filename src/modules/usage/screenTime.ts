@@ -84,12 +84,18 @@ export function getDayOrToday(week: WeekScreenTime, dayStart: number | undefined
 
 function sumByHour(daySessions: Interval[], dayStart: number): HourScreenTime[] {
   const union = mergeIntervals(daySessions);
+  let firstIndex = 0;
   return listHourRanges(dayStart).map(({ from, to }) => {
-    const overlapping = union.filter(({ start, end }) => start < to && end > from);
-    const durationMs = sumBy(
-      overlapping,
-      ({ start, end }) => Math.min(end, to) - Math.max(start, from),
-    );
+    // The union is ordered, so each hour continues from the first interval that reaches into it.
+    let durationMs = 0;
+    for (let index = firstIndex; index < union.length; index++) {
+      const { start, end } = union[index] as Interval;
+      if (start >= to) {
+        break;
+      }
+      durationMs += Math.min(end, to) - Math.max(start, from);
+      firstIndex = end <= to ? index + 1 : index;
+    }
     return { from, to, durationMs };
   });
 }
