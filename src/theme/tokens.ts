@@ -15,7 +15,8 @@ export const layout = {
   maxContentWidth: 860,
   /** The tab bar and the selection bar, which takes its position. */
   floatingBarHeight: 68,
-  maxFloatingBarWidth: 560,
+  /** Floating bars, toasts and onboarding. */
+  maxPanelWidth: 560,
 } as const;
 
 export const durationMs = { short: 180, medium: 260, long: 360 } as const;

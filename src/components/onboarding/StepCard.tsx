@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Animated, StyleSheet } from 'react-native';
 import { useEntranceStyle } from '../../hooks/ui/useAnimatedProgress';
-import { spacing } from '../../theme';
+import { layout, spacing } from '../../theme';
 import { Column } from '../ui/Stack';
 import { SummaryCard } from '../ui/SummaryCard';
 import { Text } from '../ui/Text';
@@ -31,6 +31,11 @@ export function StepCard({ picture, title, message, children }: StepCardProps) {
 }
 
 const styles = StyleSheet.create({
-  frame: { width: '100%', maxWidth: 520, alignSelf: 'center', marginVertical: 'auto' },
+  frame: {
+    width: '100%',
+    maxWidth: layout.maxPanelWidth,
+    alignSelf: 'center',
+    marginVertical: 'auto',
+  },
   heading: { alignItems: 'center', paddingVertical: spacing.md },
 });

@@ -17,7 +17,8 @@ const styles = StyleSheet.create({
   badge: {
     maxWidth: '100%',
     paddingHorizontal: spacing.sm + 2,
-    paddingVertical: spacing.xs,
+    // As tall as a row's title, so that a badge does not change the row's height.
+    paddingVertical: 3,
     borderRadius: radius.round,
   },
 });

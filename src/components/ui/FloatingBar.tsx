@@ -68,7 +68,7 @@ const useStyles = createStyleHook(colors => ({
   fade: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'none' },
   bar: {
     width: '100%',
-    maxWidth: layout.maxFloatingBarWidth,
+    maxWidth: layout.maxPanelWidth,
     minHeight: layout.floatingBarHeight,
     borderWidth: 1,
     borderColor: colors.outline,

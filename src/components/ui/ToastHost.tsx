@@ -75,7 +75,7 @@ const useStyles = createStyleHook(colors => ({
   },
   toast: {
     width: '100%',
-    maxWidth: layout.maxFloatingBarWidth,
+    maxWidth: layout.maxPanelWidth,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,

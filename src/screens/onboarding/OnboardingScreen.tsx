@@ -14,7 +14,7 @@ import { useBackButton } from '../../hooks/ui/useBackButton';
 import { useBottomPadding } from '../../hooks/ui/useBottomClearance';
 import { useDoubleTapGuard } from '../../hooks/ui/useDoubleTapGuard';
 import { useLayout } from '../../hooks/ui/useLayout';
-import { spacing } from '../../theme';
+import { layout, spacing } from '../../theme';
 
 const STEPS = [WelcomeStep, PrivacyStep, UsageStep];
 
@@ -44,7 +44,7 @@ export function OnboardingScreen() {
   );
 
   const actions = (
-    <Column gap="md" style={isGuarded && styles.inert}>
+    <Column gap="md" style={[styles.actions, isGuarded && styles.inert]}>
       {Step === UsageStep ? (
         <UsageAccessActions onFinish={finishOnboarding} />
       ) : (
@@ -71,5 +71,6 @@ export function OnboardingScreen() {
 
 const styles = StyleSheet.create({
   footer: { paddingTop: spacing.md },
+  actions: { width: '100%', maxWidth: layout.maxPanelWidth, alignSelf: 'center' },
   inert: { pointerEvents: 'none' },
 });
