@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useLayoutEffect, useRef, useState } from 'react';
 import type { NativeScrollEvent, NativeSyntheticEvent, ScrollView } from 'react-native';
 import type { ReportSection } from '../../modules/device/deviceReport';
 import type { DeviceSection } from '../../modules/device/deviceSections';
@@ -17,6 +17,7 @@ const SCROLL_THROTTLE_MS = 32;
 export function useSectionScroll(sections: ReportSection[], initialSection: DeviceSection) {
   const scrollRef = useRef<ScrollView>(null);
   const isScrollScheduled = useRef(false);
+  const requestedOffset = useRef(0);
   const [heights, setHeights] = useState<Partial<Record<DeviceSection, number>>>({});
   const [position, setPosition] = useState({ section: initialSection, isAnchored: true });
 
@@ -25,7 +26,7 @@ export function useSectionScroll(sections: ReportSection[], initialSection: Devi
   const isLoading = sections.some(section => section.status === 'pending');
 
   // Any height limits how far the view can scroll, so each change of `heights` repeats the scroll.
-  useEffect(() => {
+  useLayoutEffect(() => {
     if (anchorOffset === null) {
       return;
     }
@@ -33,6 +34,7 @@ export function useSectionScroll(sections: ReportSection[], initialSection: Devi
     isScrollScheduled.current = true;
     const frame = requestAnimationFrame(() => {
       isScrollScheduled.current = false;
+      requestedOffset.current = anchorOffset;
       scrollRef.current?.scrollTo({ y: anchorOffset, animated: false });
     });
     return () => cancelAnimationFrame(frame);
@@ -40,11 +42,12 @@ export function useSectionScroll(sections: ReportSection[], initialSection: Devi
 
   function followScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) {
     const offset = nativeEvent.contentOffset.y;
+    // A scroll event can arrive after newer heights, so it is compared with what was requested.
     const isCausedByAnchor =
       anchorOffset !== null &&
       (isLoading ||
         isScrollScheduled.current ||
-        Math.abs(offset - anchorOffset) <= OFFSET_TOLERANCE);
+        Math.abs(offset - requestedOffset.current) <= OFFSET_TOLERANCE);
     const section = findSectionAt(layouts, offset);
     if (section && !isCausedByAnchor && (position.isAnchored || section !== position.section)) {
       setPosition({ section, isAnchored: false });
