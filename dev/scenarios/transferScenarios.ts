@@ -83,7 +83,7 @@ const BACKUP_SCENARIOS: Scenario[] = [
   },
   {
     id: 'backups-loading',
-    title: 'Backup folder never answers',
+    title: 'Backup directory never answers',
     setUp(phone) {
       clearIndex(phone);
       phone.files.fileSystem.listDirectory = () => new Promise(() => {});
@@ -91,7 +91,7 @@ const BACKUP_SCENARIOS: Scenario[] = [
   },
   {
     id: 'backups-unreadable',
-    title: 'Unreadable backup folder',
+    title: 'Unreadable backup directory',
     setUp(phone) {
       clearIndex(phone);
       denyDirectoryListing(phone);
@@ -99,7 +99,7 @@ const BACKUP_SCENARIOS: Scenario[] = [
   },
   {
     id: 'backups-unreadable-cached',
-    title: 'Unreadable backup folder, with index',
+    title: 'Unreadable backup directory, with index',
     setUp: denyDirectoryListing,
   },
   {

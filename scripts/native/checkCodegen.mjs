@@ -68,7 +68,7 @@ function listEmitters(source) {
   return [...new Set(source.match(/\bemitOn\w+/g))];
 }
 
-function subtract(values, excludedValues) {
+function subtractValues(values, excludedValues) {
   return values.filter(value => !excludedValues.includes(value));
 }
 
@@ -82,8 +82,10 @@ const implemented = [...listOverrideSignatures(kotlinSource), ...listEmitters(ko
 
 reportResult(
   [
-    ...subtract(generated, implemented).map(member => `DeviceBridgeModule.kt lacks ${member}`),
-    ...subtract(implemented, [...generated, ...INHERITED_SIGNATURES]).map(
+    ...subtractValues(generated, implemented).map(
+      member => `DeviceBridgeModule.kt lacks ${member}`,
+    ),
+    ...subtractValues(implemented, [...generated, ...INHERITED_SIGNATURES]).map(
       member => `NativeDeviceBridge.ts does not declare ${member}`,
     ),
   ],

@@ -48,7 +48,7 @@ export function BackupRow({ backup, isNested, isSelected, onOpen, onToggle }: Ba
   );
 }
 
-/** The most important thing to know about `backup`, if there is one. */
+/** The status of `backup` with the highest priority, if it has one. */
 export function BackupBadge({ backup }: { backup: Backup }) {
   const { t } = useTranslation();
   const appsByName = useAppsByName();

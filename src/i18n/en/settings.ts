@@ -6,7 +6,7 @@ export const settings = {
     includeSystem: 'Include system apps',
     includeSystemDescription: 'Checks take longer, and most aren’t in the store',
   },
-  storage: { title: 'Storage', backupFolder: 'Backup folder' },
+  storage: { title: 'Storage', backupDirectory: 'Backup folder' },
   access: {
     title: 'Permissions',
     granted: 'Allowed',

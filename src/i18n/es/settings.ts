@@ -8,7 +8,7 @@ export const settings: typeof english = {
     includeSystem: 'Incluir apps del sistema',
     includeSystemDescription: 'Tarda más y la mayoría no está en la tienda',
   },
-  storage: { title: 'Almacenamiento', backupFolder: 'Carpeta de copias' },
+  storage: { title: 'Almacenamiento', backupDirectory: 'Carpeta de copias' },
   access: {
     title: 'Permisos',
     granted: 'Permitido',

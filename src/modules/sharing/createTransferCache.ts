@@ -27,10 +27,14 @@ export function createTransferCache(fileSystem: FileSystem) {
   /** Marks the directory at `path` as in use, which protects it from every cleanup. */
   function acquireDirectory(path: string): CacheDirectory {
     pathsInUse.add(path);
-    function release(): void {
+    function releaseDirectory(): void {
       pathsInUse.delete(path);
     }
-    return { path, release, remove: () => fileSystem.deleteFile(path).then(release, release) };
+    return {
+      path,
+      release: releaseDirectory,
+      remove: () => fileSystem.deleteFile(path).then(releaseDirectory, releaseDirectory),
+    };
   }
 
   async function createDirectory(lifetime: Lifetime): Promise<CacheDirectory> {

@@ -37,7 +37,7 @@ export function SettingsScreen() {
         <RowGroup>
           <MenuRow
             icon="folder-outline"
-            title={t('settings.storage.backupFolder')}
+            title={t('settings.storage.backupDirectory')}
             description={t('backups.directory')}
           />
           <ClearCacheRow />

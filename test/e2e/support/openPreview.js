@@ -5,6 +5,20 @@ const LONG_PRESS_MS = 700;
 const START_TIME = new Date(2027, 0, 10, 21, 30);
 const SAFE_AREA_INSETS = { top: 28, bottom: 16 };
 
+/** Runs in the page. `page.clock` would also replace the timers, and delay animation frames. */
+function shiftPageClock(offsetMs) {
+  const SystemDate = Date;
+  window.Date = class extends SystemDate {
+    static now() {
+      return SystemDate.now() + offsetMs;
+    }
+
+    constructor(...values) {
+      super(...(values.length > 0 ? values : [Date.now()]));
+    }
+  };
+}
+
 /**
  * Opens `scenario` in the preview and returns the actions that tests drive it with. Find controls
  * through `t`, the app's own catalogue, so that the same steps work in each language.
@@ -17,7 +31,7 @@ export async function openPreview(page, options = {}) {
 
   const session = await page.context().newCDPSession(page);
   await session.send('Emulation.setSafeAreaInsetsOverride', { insets: SAFE_AREA_INSETS });
-  await page.clock.setSystemTime(START_TIME);
+  await page.addInitScript(shiftPageClock, START_TIME.getTime() - Date.now());
   await page.goto(`/?${new URLSearchParams({ scenario, language, fontScale })}`);
   await page.waitForFunction(() => window.phone);
 

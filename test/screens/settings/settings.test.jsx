@@ -42,7 +42,7 @@ test('including system apps persists', async () => {
   expect(screen.getByRole('switch', { name: /Include system apps/ })).toBeChecked();
 });
 
-test('the backup folder is shown', async () => {
+test('the backup directory is shown', async () => {
   await openSettings();
 
   expect(screen.getByText(/^Documents\/\u200b?Kitscope$/)).toBeOnTheScreen();
