@@ -54,7 +54,11 @@ export async function createPhoneWithBackups(backedUpApps, installedApps = []) {
   const phone = createPhone(installedApps);
   phone.transfers.installer.hasPermission = true;
   for (const [index, options] of backedUpApps.entries()) {
-    await storeSampleBackup(phone, createSampleApp(options), Date.UTC(2025, 0, index + 1, 12));
+    await storeSampleBackup(
+      phone,
+      createSampleApp(options),
+      new Date(2025, 0, index + 1, 12).getTime(),
+    );
   }
   return phone;
 }
