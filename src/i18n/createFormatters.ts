@@ -63,6 +63,11 @@ export function createFormatters({ languageTag, uses24HourClock }: DeviceLocale,
     return getDateFormat(options).format(time);
   }
 
+  /** "8 Jan". */
+  function formatShortDate(time: number): string {
+    return formatDate(time, { day: 'numeric', month: 'short' });
+  }
+
   /** "Friday 8 January". */
   function formatDay(time: number): string {
     return formatDate(time, { weekday: 'long', day: 'numeric', month: 'long' });
@@ -107,6 +112,7 @@ export function createFormatters({ languageTag, uses24HourClock }: DeviceLocale,
     formatBytes,
     formatByteTotal,
     formatDate,
+    formatShortDate,
     formatDay,
     formatTime,
     formatRelativeDateTime,

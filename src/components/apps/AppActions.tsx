@@ -1,6 +1,7 @@
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useOpenStorePage } from '../../hooks/apps/useOpenStorePage';
 import { useBackUpApps } from '../../hooks/backups/useBackUpApps';
 import { useShareApps } from '../../hooks/sharing/useShareApps';
 import { useLayout } from '../../hooks/ui/useLayout';
@@ -17,6 +18,7 @@ export function AppActions({ app }: { app: AppSummary }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const openSystemPage = useOpenSystemPage();
+  const openStorePage = useOpenStorePage(app);
   const shareApps = useShareApps();
   const backUpApps = useBackUpApps();
   const [isTooltipVisible, setIsTooltipVisible] = useState(false);
@@ -36,7 +38,7 @@ export function AppActions({ app }: { app: AppSummary }) {
         icon="storefront-outline"
         label={t('apps.actions.store')}
         accessibleName={t('apps.actions.storeName')}
-        onPress={() => openSystemPage(bridge => bridge.openStorePage(packageName))}
+        onPress={openStorePage}
       />
       <Action icon="share-variant" label={t('apps.actions.share')} {...getCopyProps(shareApps)} />
       <Action

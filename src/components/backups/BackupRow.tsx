@@ -23,12 +23,9 @@ interface BackupRowProps {
 
 export function BackupRow({ backup, isNested, isSelected, onOpen, onToggle }: BackupRowProps) {
   const { t } = useTranslation();
-  const { formatBytes, formatDate } = useLocale();
+  const { formatBytes, formatDate, formatShortDate } = useLocale();
   const isThisYear = dayjs().isSame(backup.createdAt, 'year');
-  const date = formatDate(
-    backup.createdAt,
-    isThisYear ? { day: 'numeric', month: 'short' } : undefined,
-  );
+  const date = isThisYear ? formatShortDate(backup.createdAt) : formatDate(backup.createdAt);
   return (
     <View style={isNested && styles.nested}>
       <ListRow

@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useOpenStorePage } from '../../hooks/updates/useUpdateActions';
+import { useOpenStorePage } from '../../hooks/apps/useOpenStorePage';
 import { useUpdateDescription } from '../../hooks/updates/useUpdateDescription';
 import type { AppSummary } from '../../modules/apps/AppSummary';
 import { spacing } from '../../theme';

@@ -6,6 +6,7 @@ import { getAppSelectionStore } from '../../store/appSelectionStore';
 import { createStoreHook } from '../createStoreHook';
 import { useShowToast } from '../ui/useOverlays';
 import { useAppsByName } from './useAppList';
+import { useFindApps } from './useFindApps';
 
 export const useAppSelectionStore = createStoreHook(getAppSelectionStore);
 
@@ -27,8 +28,8 @@ export function useSelectApps() {
 
 export function useSelectedApps() {
   const packageNames = useAppSelectionStore(state => state.packageNames);
-  const appsByName = useAppsByName();
-  return [...packageNames].flatMap(packageName => appsByName?.get(packageName) ?? []);
+  const findApps = useFindApps();
+  return findApps([...packageNames]);
 }
 
 /** Removes uninstalled apps from the selection. */

@@ -1,6 +1,6 @@
 import { useServices } from '../../services/ServicesContext';
 import { getTransferActions } from '../../store/transferActions';
-import { useFindApps } from '../sharing/useFindApps';
+import { useFindApps } from '../apps/useFindApps';
 
 /**
  * Returns a function that runs the backup flow. It resolves when the flow's sheet has closed: to

@@ -2,7 +2,7 @@ import type { Backup } from '../../modules/backups/Backup';
 import { useServices } from '../../services/ServicesContext';
 import { getTransferActions } from '../../store/transferActions';
 import { useAppsByName } from '../apps/useAppList';
-import { useFindApps } from './useFindApps';
+import { useFindApps } from '../apps/useFindApps';
 
 function useOwnApp() {
   const { systemInfo } = useServices();

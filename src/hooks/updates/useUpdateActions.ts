@@ -1,15 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { type AppSummary, getVersionLabel } from '../../modules/apps/AppSummary';
 import type { UpdateExclusion } from '../../modules/updates/UpdateCheck';
+import { useOpenStorePage } from '../apps/useOpenStorePage';
 import { useBackUpApps } from '../backups/useBackUpApps';
-import { useOpenSystemPage } from '../ui/useOpenSystemPage';
 import { useShowToast } from '../ui/useOverlays';
 import { useUpdateRunner, useUpdateStore } from './useUpdateStore';
-
-export function useOpenStorePage({ packageName }: AppSummary) {
-  const openSystemPage = useOpenSystemPage();
-  return () => openSystemPage(bridge => bridge.openStorePage(packageName));
-}
 
 /** The actions in the menu of one app on the Updates tab. */
 export function useUpdateActions(app: AppSummary) {

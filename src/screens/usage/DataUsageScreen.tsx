@@ -65,8 +65,7 @@ export function DataUsageScreen() {
 /** "10 Jan", or "4 Jan – 10 Jan". */
 function usePeriodLabel(dayCount: number): string {
   const { t } = useTranslation();
-  const { formatDate } = useLocale();
-  const formatShortDate = (time: number) => formatDate(time, { day: 'numeric', month: 'short' });
+  const { formatShortDate } = useLocale();
   const now = Date.now();
   const start = formatShortDate(getRecentDaysRange(now, dayCount).from);
   return dayCount === 1 ? start : t('usage.timeRange', { start, end: formatShortDate(now) });

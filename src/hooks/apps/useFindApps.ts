@@ -1,5 +1,5 @@
 import type { AppSummary } from '../../modules/apps/AppSummary';
-import { useAppsByName } from '../apps/useAppList';
+import { useAppsByName } from './useAppList';
 
 /** Returns a function that gives the listed apps among `packageNames`. */
 export function useFindApps(): (packageNames: string[]) => AppSummary[] {
