@@ -40,6 +40,15 @@ body,
   scrollbar-width: none;
 }
 
+/*
+ * On Android a covered screen keeps its layout. In a browser React Navigation gives it
+ * `display: none`, where FlashList measures every row as 0 px and mounts the entire list.
+ */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 .preview {
   display: flex;
   height: 100%;

@@ -38,6 +38,19 @@ test('a list of 2,000 apps renders only the rows near the viewport', async ({ pa
   expect(await page.getByTestId('app-row').count()).toBeLessThan(40);
 });
 
+test('a list behind another screen still renders only the rows near the viewport', async ({
+  page,
+}) => {
+  const preview = await openPreview(page);
+  await preview.waitForText('Atlas Maps');
+
+  await preview.pressButton('Settings');
+  await preview.pressText(preview.t('settings.about.title'));
+  await preview.waitForText('axios');
+
+  expect(await page.getByTestId('app-row').count()).toBeLessThan(40);
+});
+
 test('the last row scrolls clear of the tab bar', async ({ page }) => {
   const preview = await openPreview(page);
   await preview.searchApps('ra');
