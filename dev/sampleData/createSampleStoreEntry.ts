@@ -1,8 +1,8 @@
 import { STORE_PACKAGE_NAME } from '../../src/modules/apps/installers';
 import type { InstalledApp } from '../../src/services/bridge/packages';
 import type { FakeStoreEntry } from '../standIns/createFakeStore';
+import { DAY_MS } from './durations';
 
-const DAY_MS = 86_400_000;
 const ROUTINE_NOTES = 'Bug fixes and performance improvements.';
 
 function incrementMinorVersion(versionName: string | null): string {

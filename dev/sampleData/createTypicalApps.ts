@@ -9,9 +9,9 @@ import {
   DANGEROUS_PERMISSIONS,
   type SampleAppOptions,
 } from './createSampleApp';
+import { DAY_MS } from './durations';
 import { SYSTEM_ROLES, SYSTEM_SUBJECTS, USER_APP_LABELS } from './sampleNames';
 
-const DAY_MS = 86_400_000;
 const NORMAL_PERMISSIONS = [
   'INTERNET',
   'ACCESS_NETWORK_STATE',

@@ -5,11 +5,9 @@ import { OWN_PACKAGE_NAME } from '../standIns/createFakePackages';
 import type { TrafficRecord } from '../standIns/createFakeTraffic';
 import type { FakeUsage } from '../standIns/createFakeUsage';
 import { createRandom, type Random } from './createRandom';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from './durations';
 import { USER_APP_LABELS } from './sampleNames';
 
-const MINUTE_MS = 60_000;
-const HOUR_MS = 60 * MINUTE_MS;
-const DAY_MS = 24 * HOUR_MS;
 const HISTORY_DAY_COUNT = 30;
 const EVENT_RETENTION_DAY_COUNT = 9;
 
