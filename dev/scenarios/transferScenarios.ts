@@ -2,13 +2,12 @@ import { FileError } from '../../src/services/FileError';
 import type { InstalledApp } from '../../src/services/bridge/packages';
 import { getBackupStore } from '../../src/store/backupStore';
 import { createSampleApp } from '../sampleData/createSampleApp';
+import { DAY_MS } from '../sampleData/durations';
 import { createSamplePackageFiles } from '../sampleData/samplePackageFiles';
 import { storeSampleBackup } from '../sampleData/storeSampleBackup';
 import type { FakePhone } from '../standIns/createFakePhone';
 import { INSTALL_FAILURES } from '../standIns/transfers/createFakeInstaller';
 import type { Scenario } from './Scenario';
-
-const DAY_MS = 86_400_000;
 
 const UNINSTALLED_APP = createSampleApp({
   label: 'Trail Compass',
@@ -109,6 +108,11 @@ const BACKUP_SCENARIOS: Scenario[] = [
       phone.files.flipByte(getBackupPath(phone, 'Loop Music'));
       phone.files.volume.removePath(getBackupPath(phone, 'Field Notes'));
     },
+  },
+  {
+    id: 'truncated-backup',
+    title: 'Truncated backup (Loop Music)',
+    setUp: phone => phone.files.writeFile(getBackupPath(phone, 'Loop Music'), new Uint8Array(10)),
   },
   {
     id: 'reinstalled',

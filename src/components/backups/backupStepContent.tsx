@@ -10,7 +10,7 @@ import { EqualColumns } from '../ui/Stack';
 import { Text } from '../ui/Text';
 
 export function getReplaceQuestionContent(
-  { apps, hasOtherApps, onAnswer }: StepNamed<TransferStep, 'replaceQuestion'>,
+  { apps, corruptedApps, hasOtherApps, onAnswer }: StepNamed<TransferStep, 'replaceQuestion'>,
   { t, closeSheet }: SheetTools,
 ): SheetContent {
   const count = apps.length;
@@ -20,6 +20,15 @@ export function getReplaceQuestionContent(
     children: (
       <>
         <Text>{t('backups.replace.message', { count })}</Text>
+        {corruptedApps.length > 0 && (
+          <Notice
+            tone="caution"
+            message={t('backups.replace.corrupted', {
+              count: corruptedApps.length,
+              labels: corruptedApps.map(app => app.label).join(', '),
+            })}
+          />
+        )}
         <PackageList items={apps.map(toAppShareItem)} />
       </>
     ),

@@ -34,9 +34,11 @@ export const backups = {
     title_one: 'Replace the backup?',
     title_other: 'Replace {{count, number}} backups?',
     message_one:
-      'This version is already backed up. The old backup is deleted once the new one is safe.',
+      'This version already has a backup. The old one is deleted once the new one is safe.',
     message_other:
-      'These versions are already backed up. Each old backup is deleted once its new one is safe.',
+      'These versions already have backups. Each old backup is deleted once its new one is safe.',
+    corrupted_one: 'The backup of {{labels}} is corrupted and can’t be restored.',
+    corrupted_other: 'These backups are corrupted and can’t be restored: {{labels}}.',
     confirm: 'Replace',
     skip: 'Back up only the others',
   },

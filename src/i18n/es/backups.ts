@@ -45,6 +45,8 @@ export const backups: typeof english = {
       'Ya hay una copia de esta versión. La anterior se elimina cuando la nueva está a salvo.',
     message_other:
       'Ya hay copias de estas versiones. Cada copia anterior se elimina cuando la nueva está a salvo.',
+    corrupted_one: 'La copia de {{labels}} está dañada y no se puede restaurar.',
+    corrupted_other: 'Estas copias están dañadas y no se pueden restaurar: {{labels}}.',
     confirm: 'Reemplazar',
     skip: 'Copiar solo las demás',
   },

@@ -37,9 +37,14 @@ export function getVersionKey({ packageName, versionCode }: PackageVersion): str
   return `${packageName}@${versionCode}`;
 }
 
-/** Returns a predicate: whether `backups` holds a usable backup of that version of an app. */
-export function createBackupLookup(backups: Backup[]): (app: PackageVersion) => boolean {
-  const keys = new Set(backups.filter(backup => backup.status === 'ok').map(getVersionKey));
+/** Returns a predicate: whether `backups` holds that version of an app with one of `statuses`. */
+export function createBackupLookup(
+  backups: Backup[],
+  statuses: Backup['status'][] = ['ok'],
+): (app: PackageVersion) => boolean {
+  const keys = new Set(
+    backups.filter(({ status }) => statuses.includes(status)).map(getVersionKey),
+  );
   return app => keys.has(getVersionKey(app));
 }
 

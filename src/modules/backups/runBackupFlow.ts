@@ -6,9 +6,7 @@ import type { TransferStep } from '../sharing/TransferStep';
 import { createBackupLookup, getVersionKey } from './Backup';
 import { createBackup } from './createBackup';
 
-/**
- * Asks once before replacing usable backups, backs up `apps`, and resolves while the summary shows.
- */
+/** Asks once before replacing backup files, backs up `apps`, and resolves while the summary shows. */
 export async function runBackupFlow(
   context: TransferContext,
   flow: Flow<TransferStep>,
@@ -18,15 +16,17 @@ export async function runBackupFlow(
   const replaceableBackups = context.backupIndex
     .listBackups()
     .filter(backup => versionKeys.has(getVersionKey(backup)));
+  const hasBackupFile = createBackupLookup(replaceableBackups, ['ok', 'corrupted']);
   const hasUsableBackup = createBackupLookup(replaceableBackups);
-  const backedUpApps = apps.filter(hasUsableBackup);
-  const otherApps = apps.filter(app => !hasUsableBackup(app));
+  const backedUpApps = apps.filter(hasBackupFile);
+  const otherApps = apps.filter(app => !hasBackupFile(app));
 
   const shouldReplace =
     backedUpApps.length > 0 &&
     (await flow.requestAnswer<boolean>(onAnswer => ({
       name: 'replaceQuestion',
       apps: backedUpApps,
+      corruptedApps: backedUpApps.filter(app => !hasUsableBackup(app)),
       hasOtherApps: otherApps.length > 0,
       onAnswer,
     })));

@@ -31,6 +31,8 @@ export type TransferStep =
   | {
       name: 'replaceQuestion';
       apps: AppSummary[];
+      /** Those of `apps` whose only backup files of this version are corrupted. */
+      corruptedApps: AppSummary[];
       hasOtherApps: boolean;
       onAnswer(shouldReplace: boolean): void;
     }

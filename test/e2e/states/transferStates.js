@@ -99,6 +99,11 @@ const BACKUP_FLOW_STATES = [
     open: preview => runOnApps(preview, 'backUp', ['Atlas Maps', 'Loop Music', 'Reel']),
   },
   {
+    name: 'backups-replace-corrupted',
+    scenario: 'truncated-backup',
+    open: preview => runOnApps(preview, 'backUp', ['Atlas Maps', 'Loop Music']),
+  },
+  {
     name: 'backups-progress',
     scenario: 'slow-storage',
     async open(preview) {

@@ -16,6 +16,7 @@ import {
   NOTES,
   pressBackInSheet,
   pressSheetButton,
+  renderKillableApp,
   slowDownStorage,
   startBackup,
 } from '../../support/transfers';
@@ -127,6 +128,15 @@ describe('an existing backup', () => {
     expect(listBackupPaths(phone)).toEqual(oldPaths);
   });
 
+  test('whose file is missing is replaced without a question', async () => {
+    const phone = await createPhoneWithBackups([NOTES], [NOTES]);
+    phone.files.volume.removePath(listBackupPaths(phone)[0]);
+
+    await backUpApps(phone, ['Field Notes']);
+
+    expect(screen.getByText('Backup saved')).toBeOnTheScreen();
+  });
+
   test('of another version is kept without a question', async () => {
     const phone = await createPhoneWithBackups([{ ...NOTES, versionCode: 238 }], [NOTES]);
 
@@ -208,13 +218,49 @@ describe('during the copy', () => {
   });
 });
 
-test('a corrupted backup of the same version is replaced without a question', async () => {
-  const phone = await createPhoneWithBackups([NOTES], [NOTES]);
-  const [corruptedPath] = listBackupPaths(phone);
-  phone.files.writeFile(corruptedPath, new Uint8Array(10));
+describe('a corrupted backup of the same version', () => {
+  async function backUpOverCorruptedFile() {
+    const phone = await createPhoneWithBackups([NOTES, ATLAS], [NOTES, ATLAS]);
+    const corruptedPath = listBackupPaths(phone).find(path => path.includes('fieldnotes'));
+    phone.files.writeFile(corruptedPath, new Uint8Array(10));
+    await backUpApps(phone, ['Field Notes', 'Atlas Maps']);
+    return { phone, corruptedPath };
+  }
 
-  await backUpApps(phone, ['Field Notes']);
+  test('is named in the question', async () => {
+    await backUpOverCorruptedFile();
 
-  expect(screen.getByText('Backup saved')).toBeOnTheScreen();
-  expect(listBackupPaths(phone)).toEqual([expect.not.stringContaining(corruptedPath)]);
+    expect(screen.getByText(/^The backup of Field Notes is corrupted/)).toBeOnTheScreen();
+  });
+
+  test('is deleted after the confirmation', async () => {
+    const { phone, corruptedPath } = await backUpOverCorruptedFile();
+
+    await pressSheetButton('Replace');
+
+    expect(screen.getByText('2 backups saved')).toBeOnTheScreen();
+    expect(listBackupPaths(phone)).not.toContain(corruptedPath);
+  });
+
+  test('is kept without the confirmation', async () => {
+    const { phone, corruptedPath } = await backUpOverCorruptedFile();
+
+    await pressSheetButton('Cancel');
+
+    expect(listBackupPaths(phone)).toContain(corruptedPath);
+  });
+});
+
+test('the next launch deletes the temporary file of a killed backup', async () => {
+  const phone = createPhone([NOTES]);
+  slowDownStorage(phone);
+  const killApp = await renderKillableApp(phone);
+  await startBackup(['Field Notes']);
+  killApp();
+  await advanceTime(5000);
+  expect(listBackupPaths(phone)).toEqual([expect.stringMatching(/\.part$/)]);
+
+  await renderApp(phone);
+
+  expect(listBackupPaths(phone)).toEqual([]);
 });
