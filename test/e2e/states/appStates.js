@@ -1,7 +1,4 @@
-/** The state that shows the text of `textKey` without any step. */
-function createTextState(name, scenario, textKey) {
-  return { name, scenario, open: ({ t, waitForText }) => waitForText(t(textKey)) };
-}
+import { createState, waitForMessage } from './createState';
 
 async function openAppDetail({ t, pressRole, searchApps, pressText, waitForText }, label) {
   await pressRole('radio', t('apps.kind.all'));
@@ -17,9 +14,9 @@ export const APP_STATES = [
     scenario: 'stalled-device',
     open: ({ t, getByRole }) => getByRole('progressbar', t('common.loading')).waitFor(),
   },
-  createTextState('apps-failed', 'failing-device', 'apps.failed.title'),
-  createTextState('apps-failed-cached', 'failing-device-cached', 'apps.failed.title'),
-  createTextState('apps-hidden', 'filtered-list', 'apps.hidden.title'),
+  createState('apps-failed', 'failing-device', waitForMessage('apps.failed.title')),
+  createState('apps-failed-cached', 'failing-device-cached', waitForMessage('apps.failed.title')),
+  createState('apps-hidden', 'filtered-list', waitForMessage('apps.hidden.title')),
   { name: 'apps-system', open: ({ t, pressRole }) => pressRole('radio', t('apps.kind.system')) },
   { name: 'apps-no-results', open: ({ searchApps }) => searchApps('zzz') },
   { name: 'apps-long-label', open: ({ searchApps }) => searchApps('Library') },
@@ -86,5 +83,8 @@ export const APP_STATES = [
     scenario: 'failing-device-cached',
     open: ({ pressText }) => pressText('Atlas Maps'),
   },
-  { ...createTextState('crash', 'render-error', 'common.crash.title'), logsErrors: true },
+  {
+    ...createState('crash', 'render-error', waitForMessage('common.crash.title')),
+    logsErrors: true,
+  },
 ];

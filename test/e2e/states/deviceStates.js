@@ -1,6 +1,4 @@
-async function openDashboard({ openTab }) {
-  await openTab('Dashboard');
-}
+import { openDashboard } from '../support/usageSteps';
 
 async function showHardwareCards(preview) {
   await openDashboard(preview);

@@ -1,15 +1,8 @@
+import { createState, pressMessage, showTab } from './createState';
+
 /** The state that the Dashboard reaches by pressing the text of each of `textKeys` in turn. */
 function createDashboardState(name, scenario, ...textKeys) {
-  return {
-    name,
-    scenario,
-    async open({ t, openTab, pressText }) {
-      await openTab('Dashboard');
-      for (const textKey of textKeys) {
-        await pressText(t(textKey));
-      }
-    },
-  };
+  return createState(name, scenario, showTab('Dashboard'), ...textKeys.map(pressMessage));
 }
 
 const UNUSED_CARD = 'unusedApps.title';

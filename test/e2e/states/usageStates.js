@@ -1,22 +1,11 @@
 import { openDashboard, openDataUsage, openScreenTime, selectDay } from '../support/usageSteps';
-
-/** The state `name` of `scenario`, which `steps` reach in order. */
-function createState(name, scenario, ...steps) {
-  async function open(preview) {
-    for (const runStep of steps) {
-      await runStep(preview);
-    }
-  }
-  return { name, scenario, open };
-}
+import { createState, pressMessage, showTab, waitForMessage } from './createState';
 
 const pickDay = dayIndex => preview => selectDay(preview, dayIndex);
 const pickRadio = (key, values) => preview => preview.pressRole('radio', preview.t(key, values));
-const pressMessage = key => preview => preview.pressText(preview.t(key));
-const waitForMessage = key => preview => preview.waitForText(preview.t(key));
 const openRow = label => preview => preview.pressText(label);
 
-const showDashboard = ({ openTab }) => openTab('Dashboard');
+const showDashboard = showTab('Dashboard');
 const tapHourBar = ({ page }) => page.getByTestId('hour-bar-19').last().click();
 const pressScreenTimeTile = ({ page }) => page.getByTestId('screen-time-tile').click();
 const pressScreenTimeCard = pressMessage('usage.screenTime.today');
